@@ -1,0 +1,4 @@
+export * from './fields.js';
+export * from './history.js';
+export * from './people.js';
+export * from './sales.js';
