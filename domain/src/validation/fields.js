@@ -51,7 +51,11 @@ export function checkOption(value, options) {
 }
 
 export function checkInteger(value, min, max = Number.MAX_SAFE_INTEGER) {
-  return checkRequired(value, Number.isInteger(value) && value >= min && value <= max, 'out_of_range');
+  return checkRequired(
+    value,
+    Number.isInteger(value) && value >= min && value <= max,
+    'out_of_range',
+  );
 }
 
 export function checkUuid(value) {
