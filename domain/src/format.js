@@ -19,10 +19,15 @@ export function formatInteger(value, language) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, language === 'en' ? ',' : '.');
 }
 
+export function formatHundredths(hundredths, language) {
+  const integerPart = formatInteger(Math.floor(hundredths / 100), language);
+  const fraction = String(hundredths % 100).padStart(2, '0');
+  return `${integerPart}${language === 'en' ? '.' : ','}${fraction}`;
+}
+
 /** Formats non-negative cents without the currency symbol: 104670 is `1.046,70`. */
 export function formatAmount(cents) {
-  const fraction = String(cents % 100).padStart(2, '0');
-  return `${formatInteger(Math.floor(cents / 100), 'pt-BR')},${fraction}`;
+  return formatHundredths(cents, 'pt-BR');
 }
 
 /** Uses the Brazilian notation in both languages, with a no-break space after `R$`. */
