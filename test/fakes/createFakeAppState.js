@@ -1,0 +1,14 @@
+import { createEmitter } from './createEmitter';
+
+export function createFakeAppState({ state = 'active' } = {}) {
+  const emitter = createEmitter();
+  return {
+    getState: () => state,
+    subscribe: emitter.subscribe,
+
+    setState(value) {
+      state = value;
+      emitter.emit(value);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { createFakePermission } from './createFakePermission';
+
+const SAO_PAULO = { lat: -23.55052, lng: -46.63331 };
+
+export function createFakeLocation({ coordinates = SAO_PAULO, ...permissionOptions } = {}) {
+  const permission = createFakePermission(permissionOptions);
+  return {
+    ...permission,
+    async getCoordinates() {
+      if (!permission.isGranted()) throw new Error('Location permission is not granted');
+      if (!coordinates) throw new Error('Location is unavailable');
+      return coordinates;
+    },
+
+    /** `null` simulates a phone that cannot determine its position. */
+    setCoordinates(value) {
+      coordinates = value;
+    },
+  };
+}
