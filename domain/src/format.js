@@ -55,7 +55,8 @@ export function isBrazilianPhone(digits) {
 
 /** Returns the digits, without the country code 55 or trunk prefix 0 of a Brazilian number. */
 export function normalizePhone(text) {
-  const digits = extractDigits(text);
+  // 55 is also an area code, so without the plus sign only the remaining digits can tell which.
+  const digits = extractDigits(text.replace(/^\D*\+\s*55/, ''));
   const nationalNumber = digits.replace(/^(55)?0?/, '');
   return isBrazilianPhone(nationalNumber) ? nationalNumber : digits;
 }

@@ -19,7 +19,7 @@ export function buildClientSearchText({ name, taxId, phone, street, district }) 
 /** Returns the terms of `query`. A record matches when its search text contains all of them. */
 export function splitSearchTerms(query) {
   if (PUNCTUATED_NUMBER_PATTERN.test(query)) {
-    return [normalizePhone(query.replace(/^\s*\+55/, ''))].filter(Boolean);
+    return [normalizePhone(query)].filter(Boolean);
   }
   return normalizeText(query)
     .split(' ')
