@@ -33,6 +33,8 @@ export const BASE_STYLES = css`
     margin: 0;
   }
   body {
+    /* Chromium clips a border that touches the edge of the page area. */
+    padding: 0 1px;
     background: #fff;
     color: #111827;
     font:

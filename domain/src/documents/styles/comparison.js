@@ -56,6 +56,7 @@ export const COMPARISON_STYLES = css`
   .plan-name {
     display: -webkit-box;
     height: 34px;
+    margin-bottom: 4px;
     overflow: hidden;
     font-size: 14px;
     font-weight: 700;

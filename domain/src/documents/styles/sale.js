@@ -72,6 +72,7 @@ export const SALE_STYLES = css`
   th,
   td {
     padding: 4px 10px;
+    vertical-align: top;
     white-space: nowrap;
   }
   thead th {
@@ -145,6 +146,7 @@ export const SALE_STYLES = css`
     object-fit: contain;
   }
   figcaption {
+    margin-top: 2px;
     padding-top: 6px;
     border-top: 1px solid;
   }
