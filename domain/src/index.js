@@ -1,5 +1,6 @@
 export * from './constants.js';
 export * from './dates.js';
+export * from './entities.js';
 export * from './format.js';
 export * from './pricing.js';
 export * from './records.js';
