@@ -1,0 +1,24 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import pino from 'pino';
+import { createErrorHandler } from './middleware/errorHandler.js';
+import { createApiRouter } from './routes/api.js';
+
+/**
+ * Builds the HTTP application. Services receive the same dependencies as their `context`.
+ *
+ * @param {object} dependencies.mailer Has Nodemailer's `sendMail`.
+ * @param {{ getNow: () => Date }} dependencies.clock
+ * @param {{ publicUrl: string, mailFrom: string }} dependencies.config
+ */
+export function createApp({ database, mailer, clock, config, logger = pino() }) {
+  const context = { database, mailer, clock, config, logger };
+  const app = express();
+  app.set('etag', false);
+  app.use(compression());
+  app.use(helmet());
+  app.use(createApiRouter(context));
+  app.use(createErrorHandler(logger));
+  return app;
+}

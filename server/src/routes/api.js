@@ -1,0 +1,33 @@
+import path from 'node:path';
+import express from 'express';
+import OpenApiValidator from 'express-openapi-validator';
+import { requireBearerToken } from '../middleware/authentication.js';
+import { createAccountRouter } from './account.js';
+import { createSalesRouter } from './sales.js';
+import { createSyncRouter } from './sync.js';
+
+const API_SPEC_PATH = path.join(import.meta.dirname, '../../openapi.yaml');
+const PROTECTED_PATHS = ['/auth/logout', '/me', '/team', '/catalog', '/sync', '/changes', '/sales'];
+
+export function createApiRouter(context) {
+  const router = express.Router();
+  router.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  router.use(PROTECTED_PATHS, requireBearerToken(context));
+  router.use(express.json({ limit: '2mb' }));
+  router.use(
+    OpenApiValidator.middleware({
+      apiSpec: API_SPEC_PATH,
+      validateSecurity: false,
+      validateResponses: context.config.validateResponses ?? false,
+    }),
+  );
+  router.get('/health', (_request, response) => {
+    context.database.pragma('schema_version');
+    response.json({ status: 'ok' });
+  });
+  router.use(createSyncRouter(context), createAccountRouter(context), createSalesRouter(context));
+  return router;
+}

@@ -1,0 +1,56 @@
+import { calculateAge, quotePlan, REVIEW_FLAGS } from '@soleira/domain';
+import { findCatalog, getCurrentCatalogVersion } from '../../repositories/catalogVersions.js';
+import { hasDuplicateTaxId } from '../../repositories/clients.js';
+
+/** Ages are recalculated from the birth dates, because the snapshot's own ages are unverified. */
+function quoteSnapshot(snapshot, catalog) {
+  const beneficiaries = snapshot.beneficiaries.map(({ birthDate }) => ({
+    age: calculateAge(birthDate, snapshot.pricingDate),
+  }));
+  return quotePlan({
+    catalog,
+    planId: snapshot.plan.id,
+    region: snapshot.region.code,
+    beneficiaries,
+  });
+}
+
+function matchesQuote(quote, sale, snapshot) {
+  return (
+    quote?.monthlyTotalCents === snapshot.monthlyTotalCents &&
+    quote.monthlyTotalCents === sale.monthlyTotalCents &&
+    quote.lines.every(
+      ({ band }, index) => band.monthlyCents === snapshot.beneficiaries[index].monthlyCents,
+    )
+  );
+}
+
+function serializePrices(quote) {
+  return quote?.bands
+    .map(({ minAge, maxAge, monthlyCents }) => `${minAge}-${maxAge}:${monthlyCents}`)
+    .sort()
+    .join();
+}
+
+/** Returns what a reviewer must know about a signed sale. No flag prevents its submission. */
+export function listReviewFlags(database, { sale, snapshot, client, isInScope }) {
+  const signedCatalog = findCatalog(database, snapshot.catalogVersion);
+  const signedQuote = signedCatalog && quoteSnapshot(snapshot, signedCatalog);
+  const currentVersion = getCurrentCatalogVersion(database);
+  const currentQuote =
+    currentVersion === snapshot.catalogVersion
+      ? signedQuote
+      : quoteSnapshot(snapshot, findCatalog(database, currentVersion));
+
+  const conditions = {
+    price_mismatch: signedCatalog !== null && !matchesQuote(signedQuote, sale, snapshot),
+    catalog_outdated:
+      !currentQuote || serializePrices(signedQuote) !== serializePrices(currentQuote),
+    duplicate_tax_id: hasDuplicateTaxId(database, {
+      clientId: client.id,
+      taxId: snapshot.holder.taxId,
+    }),
+    client_reassigned: !isInScope,
+  };
+  return REVIEW_FLAGS.filter((flag) => conditions[flag]);
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import {
+  checkEmail,
+  checkOption,
+  checkOptional,
+  checkText,
+  collectErrors,
+  ROLES,
+} from '@soleira/domain';
+import { runInTransaction } from '../database/statements.js';
+import { ApiError } from '../errors.js';
+import { findTeamByName, insertTeam } from '../repositories/teams.js';
+import { findUserByEmail, findUserById, insertUser } from '../repositories/users.js';
+import { recordAudit } from './audit.js';
+import { assertValid } from './validation.js';
+
+function findOrCreateTeam(database, name) {
+  return findTeamByName(database, name) ?? insertTeam(database, { id: randomUUID(), name });
+}
+
+/**
+ * Creates a user, and the team if `teamName` is new. A user with no `passwordHash` cannot sign in.
+ *
+ * @param {object | null} actor Null for the command line.
+ */
+export function createUser(context, actor, { name, email, role, teamName, passwordHash = null }) {
+  const { database, clock } = context;
+  assertValid(
+    collectErrors({
+      name: checkText(name),
+      email: checkEmail(email),
+      role: checkOption(role, ROLES),
+      teamName: role === 'admin' ? checkOptional(teamName, checkText) : checkText(teamName),
+    }),
+  );
+  return runInTransaction(database, () => {
+    if (findUserByEmail(database, email)) {
+      throw new ApiError('email_taken', `email ${email} is in use`, { email: 'email_taken' });
+    }
+    const id = randomUUID();
+    const teamId = teamName ? findOrCreateTeam(database, teamName.trim()).id : null;
+    const createdAt = clock.getNow().toISOString();
+    insertUser(database, { id, name: name.trim(), email, role, teamId, passwordHash, createdAt });
+    recordAudit(context, actor, 'user_created', { userId: id, name, email, role });
+    return findUserById(database, id);
+  });
+}
