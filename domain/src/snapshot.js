@@ -1,3 +1,4 @@
+import { calculateAge } from './dates.js';
 import { quotePlan } from './pricing.js';
 import { pickFields } from './records.js';
 
@@ -76,9 +77,15 @@ export function hasSameContractContent(firstSnapshot, secondSnapshot) {
   return serializeContent(firstSnapshot) === serializeContent(secondSnapshot);
 }
 
-/** Prices the snapshot's plan, region and ages on `catalog`. Returns null if it has no price. */
+/**
+ * Prices the snapshot's plan, region and people on `catalog`. Returns null if it has no price.
+ * Ages are recalculated on `pricingDate`, so that a wrong stored age cannot confirm a wrong total.
+ */
 export function repriceSnapshot(snapshot, catalog) {
-  const { plan, region, beneficiaries } = snapshot;
+  const { plan, region, pricingDate } = snapshot;
+  const beneficiaries = snapshot.beneficiaries.map(({ birthDate }) => ({
+    age: calculateAge(birthDate, pricingDate),
+  }));
   const quote = quotePlan({ catalog, planId: plan.id, region: region.code, beneficiaries });
   return quote?.monthlyTotalCents ?? null;
 }

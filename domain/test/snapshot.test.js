@@ -104,6 +104,13 @@ describe('repriceSnapshot', () => {
     assert.equal(totalCents, snapshot.monthlyTotalCents + 1000);
   });
 
+  it('prices from the birth date, not the stored age', () => {
+    const beneficiaries = [{ birthDate: '1960-08-15', age: 20 }];
+    const snapshot = { ...buildSaleSnapshot(), beneficiaries };
+
+    assert.equal(repriceSnapshot(snapshot, buildCatalog()), 60000);
+  });
+
   it('returns null for a withdrawn plan', () => {
     const catalog = buildCatalog({ plans: [buildPlan({ active: false })] });
 
