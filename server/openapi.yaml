@@ -44,6 +44,28 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Session' }
         default: { $ref: '#/components/responses/Error' }
+  /auth/reset:
+    post:
+      operationId: requestPasswordReset
+      description: Mails a single-use link, valid for one hour, to a page that sets a new password.
+      security: []
+      parameters:
+        - name: Accept-Language
+          in: header
+          description: The language of the mail and the page, pt-BR (the default) or en.
+          schema: { type: string }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { type: string, maxLength: 200 }
+      responses:
+        '202': { description: 'The same response, whether or not the address has an account.' }
+        default: { $ref: '#/components/responses/Error' }
   /auth/logout:
     post:
       operationId: signOut
@@ -320,9 +342,10 @@ components:
         payload:
           description: >
             All fields of a new record, or the changed fields of an existing one. A signing
-            operation has the whole sale with status signed, and snapshot, signature, signedAt and
-            contentHash. Payloads are validated one by one, so an invalid one fails only its own
-            operation.
+            operation has the whole sale with status signed, and snapshot, signature and signedAt.
+            Its contentHash is optional, and must match the server's if present. UUIDs are in lower
+            case, and blank text means null. Payloads are validated one by one, so an invalid one
+            fails only its own operation.
     OperationResult:
       type: object
       additionalProperties: false

@@ -26,6 +26,13 @@ CREATE TABLE sessions (
 
 CREATE INDEX sessions_by_user ON sessions (userId);
 
+-- Single-use links for a password reset or an invitation.
+CREATE TABLE password_tokens (
+  tokenHash TEXT PRIMARY KEY,
+  userId TEXT NOT NULL REFERENCES users (id),
+  expiresAt TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
+
 CREATE TABLE audit_entries (
   id INTEGER PRIMARY KEY,
   at TEXT NOT NULL,

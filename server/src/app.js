@@ -1,7 +1,7 @@
 import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
-import pino from 'pino';
+import { createLogger } from './logger.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
 import { createApiRouter } from './routes/api.js';
 
@@ -10,12 +10,13 @@ import { createApiRouter } from './routes/api.js';
  *
  * @param {object} dependencies.mailer Has Nodemailer's `sendMail`.
  * @param {{ getNow: () => Date }} dependencies.clock
- * @param {{ publicUrl: string, mailFrom: string }} dependencies.config
+ * @param {{ publicUrl: string, mailFrom: string, trustedProxies?: string }} dependencies.config
  */
-export function createApp({ database, mailer, clock, config, logger = pino() }) {
+export function createApp({ database, mailer, clock, config, logger = createLogger() }) {
   const context = { database, mailer, clock, config, logger };
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', config.trustedProxies);
   app.use(compression());
   app.use(helmet());
   app.use(createApiRouter(context));

@@ -24,6 +24,7 @@ const STATUS_BY_CODE = {
   payload_too_large: 413,
   rate_limited: 429,
   internal_error: 500,
+  mail_failed: 502,
 };
 
 export class ApiError extends Error {
@@ -42,3 +43,6 @@ export class ConflictError extends ApiError {
     this.serverRecord = serverRecord;
   }
 }
+
+/** A wrong setting or command-line argument, reported to the operator without a stack trace. */
+export class UsageError extends Error {}

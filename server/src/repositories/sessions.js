@@ -20,3 +20,7 @@ export function deleteSession(database, tokenHash) {
 export function deleteUserSessions(database, userId) {
   getStatement(database, 'DELETE FROM sessions WHERE userId = ?').run(userId);
 }
+
+export function deleteExpiredSessions(database, now) {
+  getStatement(database, 'DELETE FROM sessions WHERE expiresAt <= ?').run(now);
+}

@@ -12,3 +12,7 @@ export function saveSetting(database, key, value) {
     value,
   );
 }
+
+export function deleteSetting(database, key) {
+  getStatement(database, 'DELETE FROM settings WHERE key = ?').run(key);
+}

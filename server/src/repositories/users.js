@@ -42,3 +42,8 @@ export function insertUser(database, user) {
 export function updateLastSyncAt(database, userId, lastSyncAt) {
   getStatement(database, 'UPDATE users SET lastSyncAt = ? WHERE id = ?').run(lastSyncAt, userId);
 }
+
+export function updatePasswordHash(database, userId, passwordHash) {
+  const sql = 'UPDATE users SET passwordHash = ? WHERE id = ?';
+  getStatement(database, sql).run(passwordHash, userId);
+}

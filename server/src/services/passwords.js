@@ -4,6 +4,16 @@ import { promisify } from 'node:util';
 const KEY_BYTES = 32;
 const SCRYPT_OPTIONS = { N: 2 ** 14, r: 8, p: 5 };
 
+export const PASSWORD_LENGTH = { min: 8, max: 200 };
+
+/** Returns an error code, or null for an acceptable password. */
+export function checkNewPassword(password) {
+  if (typeof password !== 'string' || password.length < PASSWORD_LENGTH.min) {
+    return 'password_too_short';
+  }
+  return password.length > PASSWORD_LENGTH.max ? 'password_too_long' : null;
+}
+
 function deriveKey(password, salt, options) {
   return promisify(scrypt)(password.normalize('NFC'), salt, KEY_BYTES, options);
 }
