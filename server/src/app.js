@@ -3,6 +3,9 @@ import express from 'express';
 import helmet from 'helmet';
 import { createLogger } from './logger.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
+import { createSignInLimiters } from './middleware/rateLimits.js';
+import { createAssetRouter } from './pages/assets.js';
+import { createAdminRouter } from './routes/admin/index.js';
 import { createApiRouter } from './routes/api.js';
 
 /**
@@ -13,12 +16,17 @@ import { createApiRouter } from './routes/api.js';
  * @param {{ publicUrl: string, mailFrom: string, trustedProxies?: string }} dependencies.config
  */
 export function createApp({ database, mailer, clock, config, logger = createLogger() }) {
-  const context = { database, mailer, clock, config, logger };
+  // The API and the back office count failed sign-ins together.
+  const signInLimiters = createSignInLimiters();
+  const context = { database, mailer, clock, config, logger, signInLimiters };
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', config.trustedProxies);
   app.use(compression());
   app.use(helmet());
+  app.get('/', (_request, response) => response.redirect('/admin'));
+  app.use('/assets', createAssetRouter());
+  app.use('/admin', createAdminRouter(context));
   app.use(createApiRouter(context));
   app.use(createErrorHandler(logger));
   return app;

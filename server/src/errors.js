@@ -7,6 +7,7 @@ const STATUS_BY_CODE = {
   reason_required: 400,
   invalid_credentials: 401,
   unauthorized: 401,
+  admin_required: 403,
   forbidden: 403,
   out_of_scope: 403,
   own_sale: 403,

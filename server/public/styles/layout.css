@@ -1,0 +1,305 @@
+.shell {
+  display: grid;
+  grid-template-columns: 240px minmax(0, 1fr);
+  min-height: 100vh;
+  background: linear-gradient(var(--app-bar) 0 0) 0 0 / 240px 100% no-repeat;
+}
+
+.sidebar {
+  --focus-color: var(--accent);
+  position: sticky;
+  top: 0;
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  height: 100vh;
+  padding: 24px 12px 16px;
+  overflow-y: auto;
+  background: var(--app-bar);
+  color: var(--on-app-bar);
+
+  a {
+    color: inherit;
+    text-decoration: none;
+  }
+
+  small {
+    color: var(--on-app-bar-variant);
+  }
+
+  nav {
+    flex: 1;
+  }
+
+  ul {
+    display: grid;
+    gap: 2px;
+    margin: 0;
+    padding: 12px 0;
+    list-style: none;
+  }
+
+  ul + ul {
+    border-top: 1px solid var(--app-bar-highlight);
+  }
+
+  nav a {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    padding: 10px 12px;
+    border-radius: var(--radius-control);
+    color: var(--on-app-bar-variant);
+    font-weight: 500;
+  }
+
+  nav a:is(:hover, [aria-current]),
+  button:hover {
+    background: var(--app-bar-highlight);
+    color: var(--on-app-bar);
+  }
+
+  nav [aria-current] .icon {
+    color: var(--accent);
+  }
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 0 8px;
+  line-height: 1.2;
+
+  .logo {
+    width: 40px;
+  }
+
+  strong {
+    font-size: 1.25rem;
+    font-weight: 700;
+  }
+}
+
+.sidebar-account {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 16px 0 0 4px;
+  border-top: 1px solid var(--app-bar-highlight);
+
+  .avatar {
+    background: var(--app-bar-highlight);
+    color: inherit;
+  }
+
+  button {
+    display: flex;
+    padding: 8px;
+    border: 0;
+    border-radius: var(--radius-control);
+    background: none;
+    color: inherit;
+    cursor: pointer;
+  }
+}
+
+.sidebar-user {
+  flex: 1;
+  min-width: 0;
+  font-size: 0.8125rem;
+
+  > * {
+    display: block;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
+
+.preferences {
+  --focus-color: var(--accent);
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 0 4px;
+
+  div {
+    display: flex;
+    padding: 2px;
+    border: 1px solid var(--app-bar-highlight);
+    border-radius: var(--radius-control);
+  }
+
+  a {
+    display: grid;
+    place-items: center;
+    width: 34px;
+    height: 28px;
+    border-radius: 6px;
+    color: var(--on-app-bar-variant);
+    font-size: 0.75rem;
+    text-decoration: none;
+  }
+
+  a:is(:hover, [aria-current]) {
+    background: var(--app-bar-highlight);
+    color: var(--on-app-bar);
+  }
+
+  .icon {
+    width: 16px;
+    height: 16px;
+  }
+}
+
+.content {
+  display: flex;
+  flex-direction: column;
+  gap: 20px;
+  width: 100%;
+  max-width: 1360px;
+  margin: 0 auto;
+  padding: 28px 32px 48px;
+}
+
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-end;
+  justify-content: space-between;
+  gap: 12px 24px;
+}
+
+.back-link {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  margin-bottom: 4px;
+  font-size: 0.8125rem;
+
+  .icon {
+    width: 16px;
+  }
+}
+
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  align-items: start;
+  gap: 20px;
+
+  &.with-aside {
+    grid-template-columns: minmax(0, 1fr) 340px;
+  }
+
+  > .stack {
+    gap: 20px;
+  }
+}
+
+.narrow {
+  max-width: 760px;
+}
+
+.card-layout {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  justify-content: center;
+  gap: 28px;
+  min-height: 100vh;
+  padding: 32px 16px;
+  background: var(--app-bar);
+
+  > header {
+    display: grid;
+    justify-items: center;
+    color: var(--on-app-bar-variant);
+    text-align: center;
+  }
+
+  > header strong {
+    color: var(--on-app-bar);
+    font-size: 2rem;
+    font-weight: 700;
+  }
+
+  .logo {
+    width: 60px;
+  }
+
+  main {
+    --control-height: 48px;
+    width: 100%;
+    max-width: 420px;
+    padding: 32px;
+    border-radius: 20px;
+    background: var(--surface);
+    box-shadow: 0 24px 48px rgb(0 0 0 / 22%);
+  }
+
+  /* iOS zooms into a focused input whose text is smaller than 16px. */
+  input,
+  .button {
+    font-size: 1rem;
+  }
+
+  .empty-state {
+    padding: 8px 0;
+  }
+}
+
+@media (width < 1100px) {
+  .columns,
+  .columns.with-aside {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (width < 800px) {
+  .shell {
+    display: block;
+    background: none;
+  }
+
+  .sidebar {
+    position: static;
+    height: auto;
+
+    ul {
+      display: flex;
+      flex-wrap: wrap;
+      padding: 4px 0;
+    }
+  }
+
+  .content {
+    padding: 20px 16px;
+  }
+}
+
+@media print {
+  .shell {
+    display: block;
+    background: none;
+  }
+
+  .sidebar {
+    display: none;
+  }
+}
