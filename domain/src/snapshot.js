@@ -70,6 +70,19 @@ export function buildSnapshot({ sale, client, beneficiaries, catalog, pricingDat
   };
 }
 
+/** Returns the fields of a sale record that repeat what `snapshot` says. */
+export function summarizeSnapshot(snapshot) {
+  return {
+    planId: snapshot.plan.id,
+    planName: snapshot.plan.name,
+    region: snapshot.region.code,
+    beneficiaryIds: snapshot.beneficiaries.map((beneficiary) => beneficiary.id),
+    monthlyTotalCents: snapshot.monthlyTotalCents,
+    startDate: snapshot.startDate,
+    paymentDay: snapshot.paymentDay,
+  };
+}
+
 /** Compares people, prices, dates and terms. A proposal that differs is regenerated first. */
 export function hasSameContractContent(firstSnapshot, secondSnapshot) {
   const serializeContent = (snapshot) =>
