@@ -1,0 +1,45 @@
+import { getCurrentTimeMs } from './time';
+
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const COLUMNS = [
+  'sequence',
+  'id',
+  'entity',
+  'entityId',
+  'clientId',
+  'kind',
+  'baseVersion',
+  'createdAt',
+  'payload',
+];
+
+/** @param {{ sequence: number, proposalNo?: string }[]} acknowledgements */
+export async function archiveOperations(store, acknowledgements) {
+  const json = JSON.stringify(acknowledgements);
+  await store.database.runStatement(
+    `INSERT INTO acknowledged_operations (${COLUMNS}, proposalNo, acknowledgedAt)
+     SELECT ${COLUMNS.map((column) => `outbox.${column}`)}, value ->> 'proposalNo', ?
+     FROM json_each(?) CROSS JOIN outbox WHERE outbox.sequence = value ->> 'sequence'`,
+    [getCurrentTimeMs(store), json],
+  );
+  await store.database.runStatement(
+    "DELETE FROM outbox WHERE sequence IN (SELECT value ->> 'sequence' FROM json_each(?))",
+    [json],
+  );
+}
+
+export function deleteExpiredOperations(store) {
+  const sql = 'DELETE FROM acknowledged_operations WHERE acknowledgedAt < ?';
+  return store.database.runStatement(sql, [getCurrentTimeMs(store) - RETENTION_MS]);
+}
+
+/** Returns every acknowledged operation to its position, and marks the whole outbox as a replay. */
+export function requeueAcknowledgedOperations({ database }) {
+  return database.runScript(`
+    INSERT INTO outbox (${COLUMNS}, proposalNo) SELECT ${COLUMNS}, proposalNo FROM acknowledged_operations;
+    DELETE FROM acknowledged_operations;
+    DELETE FROM outbox
+    WHERE kind <> 'sign' AND entityId IN (SELECT entityId FROM outbox WHERE kind = 'sign');
+    UPDATE outbox SET isReplay = 1, state = 'pending', attempts = 0, nextAttemptAt = 0, lastError = NULL;
+  `);
+}

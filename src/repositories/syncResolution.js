@@ -1,0 +1,68 @@
+// The user's choices in the Sync center. Each applies to all operations of one record.
+import { AppError } from '@services/errors';
+
+import {
+  listRecordOperations,
+  mergeOperations,
+  replaceOperations,
+  selectOperations,
+} from './outbox';
+import { requeueAllOperations, requeueRecordOperations } from './outboxDelivery';
+import { upsertRecords } from './records';
+import { findServerCopy, revertToServerCopy } from './serverCopies';
+import { runTransaction } from './transaction';
+
+export function retryRecord(store, entityId) {
+  return runTransaction(store, (store) => requeueRecordOperations(store, entityId));
+}
+
+export function retryAllRecords(store) {
+  return runTransaction(store, requeueAllOperations);
+}
+
+/** Lists the operations that `discardChanges` drops. A new client takes its records with it. */
+export async function listDiscardedOperations(store, entityId) {
+  const operations = await listRecordOperations(store, entityId);
+  const createsClient = operations[0]?.entity === 'client' && operations[0].kind === 'create';
+  const isNewClient = createsClient && !(await findServerCopy(store, entityId));
+  return isNewClient ? selectOperations(store, 'clientId = ?', [entityId]) : operations;
+}
+
+/** Serves "Discard" and "Take server". It never drops a signed sale or its client's create. */
+export function discardChanges(store, entityId) {
+  return runTransaction(store, async (store) => {
+    const operations = await listDiscardedOperations(store, entityId);
+    if (operations.some((operation) => operation.kind === 'sign')) {
+      throw new AppError('signed_sale_protected', `record ${entityId} is needed by a signed sale`);
+    }
+    if (operations[0]?.state === 'pending') {
+      throw new AppError('sync_in_progress', `record ${entityId} may be in flight`);
+    }
+    for (const operation of operations) await revertToServerCopy(store, operation);
+  });
+}
+
+/**
+ * Serves "Keep mine": resends the fields changed on this phone.
+ *
+ * @param {number} conflict.serverVersion The version that the user saw. A newer one conflicts again.
+ */
+export function keepLocalChanges(store, { entityId, serverVersion }) {
+  return runTransaction(store, async (store) => {
+    const operations = await listRecordOperations(store, entityId);
+    if (operations[0]?.state !== 'conflict' || operations[0].kind === 'sign') return;
+    const merged = mergeOperations(operations);
+    const serverCopy = await findServerCopy(store, entityId);
+    if (!serverCopy) {
+      await replaceOperations(store, merged);
+      return;
+    }
+    const deleted = merged.kind === 'delete';
+    await upsertRecords(store, merged.entity, [{ ...serverCopy, ...merged.payload, deleted }]);
+    await replaceOperations(store, {
+      ...merged,
+      kind: deleted ? 'delete' : 'update',
+      baseVersion: serverVersion,
+    });
+  });
+}

@@ -1,0 +1,127 @@
+// There are no foreign keys, because a pull can deliver a record one page before its client.
+export default `
+CREATE TABLE clients (
+  id TEXT PRIMARY KEY,
+  ownerId TEXT NOT NULL,
+  name TEXT NOT NULL,
+  taxId TEXT NOT NULL,
+  birthDate TEXT NOT NULL,
+  sex TEXT NOT NULL,
+  phone TEXT NOT NULL,
+  email TEXT,
+  street TEXT NOT NULL,
+  number TEXT NOT NULL,
+  complement TEXT,
+  district TEXT NOT NULL,
+  city TEXT NOT NULL,
+  state TEXT NOT NULL,
+  postalCode TEXT NOT NULL,
+  lat REAL,
+  lng REAL,
+  sortName TEXT NOT NULL,
+  searchText TEXT NOT NULL,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  deleted INTEGER NOT NULL,
+  version INTEGER NOT NULL,
+  notes TEXT
+) STRICT;
+
+CREATE INDEX clients_by_name ON clients (sortName, searchText, ownerId, city) WHERE deleted = 0;
+CREATE INDEX deleted_clients ON clients (id) WHERE deleted = 1;
+
+CREATE TABLE dependents (
+  id TEXT PRIMARY KEY,
+  clientId TEXT NOT NULL,
+  name TEXT NOT NULL,
+  birthDate TEXT NOT NULL,
+  relationship TEXT NOT NULL,
+  taxId TEXT,
+  updatedAt TEXT NOT NULL,
+  deleted INTEGER NOT NULL,
+  version INTEGER NOT NULL
+) STRICT;
+
+CREATE INDEX dependents_by_client ON dependents (clientId);
+
+CREATE TABLE simulations (
+  id TEXT PRIMARY KEY,
+  clientId TEXT NOT NULL,
+  region TEXT NOT NULL,
+  planIds TEXT NOT NULL,
+  beneficiaryIds TEXT NOT NULL,
+  beneficiaryAges TEXT NOT NULL,
+  totals TEXT NOT NULL,
+  catalogVersion INTEGER NOT NULL,
+  createdAt TEXT NOT NULL,
+  version INTEGER NOT NULL
+) STRICT;
+
+CREATE INDEX simulations_by_client ON simulations (clientId);
+
+CREATE TABLE sales (
+  id TEXT PRIMARY KEY,
+  clientId TEXT NOT NULL,
+  ownerId TEXT NOT NULL,
+  simulationId TEXT,
+  previousSaleId TEXT,
+  planId TEXT NOT NULL,
+  planName TEXT NOT NULL,
+  region TEXT NOT NULL,
+  beneficiaryIds TEXT NOT NULL,
+  beneficiaryCount INTEGER NOT NULL,
+  monthlyTotalCents INTEGER NOT NULL,
+  startDate TEXT NOT NULL,
+  paymentDay INTEGER NOT NULL,
+  status TEXT NOT NULL,
+  rejectReason TEXT,
+  proposalNo TEXT,
+  signedAt TEXT,
+  repName TEXT,
+  contentHash TEXT,
+  reviewFlags TEXT,
+  decidedAt TEXT,
+  createdAt TEXT NOT NULL,
+  updatedAt TEXT NOT NULL,
+  version INTEGER NOT NULL,
+  snapshot TEXT
+) STRICT;
+
+CREATE INDEX sales_by_client ON sales (clientId, createdAt);
+
+CREATE VIEW visible_sales AS
+SELECT * FROM sales WHERE clientId NOT IN (SELECT id FROM clients WHERE deleted = 1);
+
+CREATE TABLE sale_documents (
+  contentHash TEXT PRIMARY KEY,
+  snapshot TEXT NOT NULL,
+  signature TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE history_entries (
+  id TEXT PRIMARY KEY,
+  clientId TEXT NOT NULL,
+  saleId TEXT,
+  type TEXT NOT NULL,
+  outcome TEXT,
+  followUpAt TEXT,
+  at TEXT NOT NULL,
+  authorId TEXT NOT NULL,
+  authorName TEXT NOT NULL,
+  version INTEGER NOT NULL,
+  text TEXT NOT NULL
+) STRICT;
+
+CREATE INDEX history_entries_by_client ON history_entries (clientId, at);
+
+CREATE TABLE form_drafts (
+  key TEXT PRIMARY KEY,
+  clientId TEXT,
+  content TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE settings (
+  key TEXT PRIMARY KEY,
+  value TEXT NOT NULL
+) STRICT;
+`;
