@@ -58,6 +58,8 @@ module.exports = defineConfig([
   {
     files: ['*.js', '{server,dev,test,e2e,bench,plugins}/**', 'domain/test/**'],
     languageOptions: { globals: globals.node },
+    // These rules concern code that Metro bundles.
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   {
