@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { systemClock } from './clock.js';
 import * as backupDatabase from './commands/backupDatabase.js';
 import * as createUser from './commands/createUser.js';
+import * as importCatalog from './commands/importCatalog.js';
 import { readDatabasePath } from './config.js';
 import { openDatabase } from './database/openDatabase.js';
 import { UsageError } from './errors.js';
@@ -9,6 +10,7 @@ import { runProgram } from './runProgram.js';
 
 const COMMANDS = {
   'create-user': createUser,
+  'import-catalog': importCatalog,
   'backup-database': backupDatabase,
 };
 

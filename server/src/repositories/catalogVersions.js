@@ -30,3 +30,19 @@ export function insertCatalogVersion(database, { catalog, publishedAt, published
      VALUES (?, ?, ?, ?)`,
   ).run(catalog.catalogVersion, publishedAt, publishedBy, JSON.stringify(catalog));
 }
+
+const SELECT_PUBLICATIONS = `
+  SELECT catalogVersion, publishedAt, users.name AS publisherName,
+    json_array_length(content, '$.plans') AS planCount,
+    json_array_length(content, '$.regions') AS regionCount
+  FROM catalog_versions LEFT JOIN users ON users.id = publishedBy`;
+
+export function listPublications(database, { limit, offset }) {
+  const sql = `${SELECT_PUBLICATIONS} ORDER BY catalogVersion DESC LIMIT ? OFFSET ?`;
+  return getStatement(database, sql).all(limit, offset);
+}
+
+export function findPublication(database, catalogVersion) {
+  const sql = `${SELECT_PUBLICATIONS} WHERE catalogVersion = ?`;
+  return getStatement(database, sql).get(catalogVersion) ?? null;
+}
