@@ -42,8 +42,6 @@ CREATE TABLE audit_entries (
   details TEXT NOT NULL
 ) STRICT;
 
-CREATE INDEX audit_entries_by_action ON audit_entries (action);
-
 CREATE TABLE settings (
   key TEXT PRIMARY KEY,
   value TEXT NOT NULL

@@ -3,6 +3,9 @@ import { getStatement } from '../database/statements.js';
 
 const OWNER_IDS = '(SELECT value FROM json_each(:ownerIds))';
 
+// Without INDEXED BY, table statistics can make SQLite scan every owner's rows by sequence.
+const FEED_BY_OWNER = 'change_feed AS feed INDEXED BY change_feed_by_owner';
+
 const PAGE_CONDITION = `feed.ownerId IN ${OWNER_IDS}
   AND feed.sequence > :afterSequence AND feed.sequence <= :lastSequence`;
 
@@ -37,11 +40,12 @@ export function transferChanges(database, transfer) {
   for (const sql of statements) getStatement(database, sql).run(transfer);
 }
 
+/** SQLite sorts only `limit` rows, and leaves an owner's index range at its first row past them. */
 export function listSequences(database, { ownerIds, afterSequence, limit }) {
   return getStatement(
     database,
-    `SELECT sequence FROM change_feed WHERE ownerId IN ${OWNER_IDS} AND sequence > :afterSequence
-     ORDER BY sequence LIMIT :limit`,
+    `SELECT sequence FROM ${FEED_BY_OWNER}
+     WHERE ownerId IN ${OWNER_IDS} AND sequence > :afterSequence ORDER BY sequence LIMIT :limit`,
   )
     .pluck()
     .all({ ownerIds: JSON.stringify(ownerIds), afterSequence, limit });
@@ -52,7 +56,7 @@ export function selectPageJson(database, page, { entity, fields }) {
   return getStatement(
     database,
     `SELECT json_group_array(json_object(${fields.map(buildJsonProperty)}))
-     FROM change_feed AS feed CROSS JOIN ${ENTITIES[entity].table} AS record
+     FROM ${FEED_BY_OWNER} CROSS JOIN ${ENTITIES[entity].table} AS record
      WHERE ${PAGE_CONDITION} AND feed.entity = '${entity}' AND record.id = feed.entityId`,
   )
     .pluck()
@@ -63,7 +67,7 @@ export function selectPageJson(database, page, { entity, fields }) {
 export function listRemovedClientIds(database, page) {
   return getStatement(
     database,
-    `SELECT DISTINCT feed.clientId FROM change_feed AS feed CROSS JOIN clients
+    `SELECT DISTINCT feed.clientId FROM ${FEED_BY_OWNER} CROSS JOIN clients
      WHERE ${PAGE_CONDITION} AND feed.entity = 'removal'
        AND clients.id = feed.clientId AND clients.ownerId NOT IN ${OWNER_IDS}`,
   )

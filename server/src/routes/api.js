@@ -15,19 +15,14 @@ export function createApiRouter(context) {
     response.set('Cache-Control', 'no-store');
     next();
   });
-  router.use(PROTECTED_PATHS, requireBearerToken(context));
-  router.use(express.json({ limit: '2mb' }));
-  router.use(
-    OpenApiValidator.middleware({
-      apiSpec: API_SPEC_PATH,
-      validateSecurity: false,
-      validateResponses: context.config.validateResponses ?? false,
-    }),
-  );
+  // Before the validator, which would refuse the HEAD requests that uptime monitors send.
   router.get('/health', (_request, response) => {
     context.database.pragma('schema_version');
     response.json({ status: 'ok' });
   });
+  router.use(PROTECTED_PATHS, requireBearerToken(context));
+  router.use(express.json({ limit: '2mb' }));
+  router.use(OpenApiValidator.middleware({ apiSpec: API_SPEC_PATH, validateSecurity: false }));
   router.use(createSyncRouter(context), createAccountRouter(context), createSalesRouter(context));
   return router;
 }

@@ -8,6 +8,7 @@ import { canSeeOwner, pickVisibleFields } from '../scope.js';
 import { assertValid } from '../validation.js';
 import { applyClientOperation, applyDependentOperation } from './peopleOperations.js';
 import { applyHistoryEntryOperation, applySimulationOperation } from './insertOnlyOperations.js';
+import { readPayload } from './payload.js';
 import { applySaleOperation } from './saleOperations.js';
 import { recordSyncTime } from './syncTime.js';
 
@@ -67,10 +68,7 @@ function processOperation(context, user, operation) {
   const receipt = findReceipt(context.database, user.id, operation.id);
   if (receipt) return receipt;
   try {
-    const result = applyOperation(context, user, {
-      ...operation,
-      payload: operation.payload ?? {},
-    });
+    const result = applyOperation(context, user, { ...operation, payload: readPayload(operation) });
     if (result.status === 'ok') insertReceipt(context.database, user.id, result);
     return result;
   } catch (error) {

@@ -3,7 +3,7 @@ import { findCatalog, getCurrentCatalogVersion } from '../../repositories/catalo
 import { hasDuplicateTaxId } from '../../repositories/clients.js';
 
 /** Ages are recalculated from the birth dates, because the snapshot's own ages are unverified. */
-function quoteSnapshot(snapshot, catalog) {
+export function quoteSnapshot(snapshot, catalog) {
   const beneficiaries = snapshot.beneficiaries.map(({ birthDate }) => ({
     age: calculateAge(birthDate, snapshot.pricingDate),
   }));
@@ -15,10 +15,10 @@ function quoteSnapshot(snapshot, catalog) {
   });
 }
 
-function matchesQuote(quote, sale, snapshot) {
+function matchesQuote(quote, totalCents, snapshot) {
   return (
     quote?.monthlyTotalCents === snapshot.monthlyTotalCents &&
-    quote.monthlyTotalCents === sale.monthlyTotalCents &&
+    quote.monthlyTotalCents === totalCents &&
     quote.lines.every(
       ({ band }, index) => band.monthlyCents === snapshot.beneficiaries[index].monthlyCents,
     )
@@ -32,8 +32,12 @@ function serializePrices(quote) {
     .join();
 }
 
-/** Returns what a reviewer must know about a signed sale. No flag prevents its submission. */
-export function listReviewFlags(database, { sale, snapshot, client, isInScope }) {
+/**
+ * Returns what a reviewer must know about a signed sale. No flag prevents its submission.
+ *
+ * @param {number} sale.totalCents The total that the phone sent outside the snapshot.
+ */
+export function listReviewFlags(database, { totalCents, snapshot, client, isInScope }) {
   const signedCatalog = findCatalog(database, snapshot.catalogVersion);
   const signedQuote = signedCatalog && quoteSnapshot(snapshot, signedCatalog);
   const currentVersion = getCurrentCatalogVersion(database);
@@ -43,7 +47,7 @@ export function listReviewFlags(database, { sale, snapshot, client, isInScope })
       : quoteSnapshot(snapshot, findCatalog(database, currentVersion));
 
   const conditions = {
-    price_mismatch: signedCatalog !== null && !matchesQuote(signedQuote, sale, snapshot),
+    price_mismatch: signedCatalog !== null && !matchesQuote(signedQuote, totalCents, snapshot),
     catalog_outdated:
       !currentQuote || serializePrices(signedQuote) !== serializePrices(currentQuote),
     duplicate_tax_id: hasDuplicateTaxId(database, {

@@ -39,10 +39,10 @@ export function applySaleOperation(context, user, target) {
   assertPhoneStatus(operation.payload.status);
   const values = mergePayload(target, SALE_FIELDS);
   assertValid(validateSale(values));
-  assertBaseVersion(target);
-  if (existing) assertTransition(existing, values.status);
   const isProposal = values.status === 'proposal';
   if (isProposal) parseSnapshot(values.snapshot);
+  assertBaseVersion(target);
+  if (existing) assertTransition(existing, values.status);
 
   return saveRecord(database, 'sale', {
     id: operation.entityId,

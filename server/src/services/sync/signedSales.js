@@ -1,13 +1,17 @@
 import { randomInt } from 'node:crypto';
 import {
   buildContentHashInput,
+  collectErrors,
   isSaleEditable,
   SALE_FIELDS,
+  summarizeSnapshot,
   validateSale,
   validateSigning,
   validateSnapshot,
 } from '@soleira/domain';
+import { toOfficeDate } from '../../calendar.js';
 import { ApiError, ConflictError } from '../../errors.js';
+import { saveRecord } from '../../repositories/records.js';
 import { insertSaleDocument, isProposalNoTaken } from '../../repositories/sales.js';
 import { saveStatusChange } from '../sales.js';
 import { hashSha256 } from '../tokens.js';
@@ -33,22 +37,21 @@ export function parseSnapshot(snapshotJson) {
 
 /** Returns the validated signing fields of a sale record. */
 function readSigning(user, payload) {
-  const { signedAt, contentHash } = payload;
-  assertValid(validateSigning({ ...payload, repName: user.name }));
-  if (contentHash !== hashSha256(buildContentHashInput(payload))) {
+  const errors = validateSigning(payload);
+  assertValid(collectErrors({ signature: errors.signature, signedAt: errors.signedAt }));
+  const contentHash = hashSha256(buildContentHashInput(payload));
+  if ((payload.contentHash ?? contentHash) !== contentHash) {
     throw new ApiError(
       'invalid_payload',
       'contentHash does not match snapshot, signature and signedAt',
     );
   }
-  return { signedAt, contentHash, repName: user.name };
+  return { signedAt: payload.signedAt, contentHash, repName: user.name };
 }
 
 /** The digits are random because a counter would reissue numbers after a restore from backup. */
 function assignProposalNo({ database, clock }, { isReplay, payload }) {
-  const year = clock
-    .getNow()
-    .toLocaleDateString('en', { year: 'numeric', timeZone: 'America/Sao_Paulo' });
+  const year = toOfficeDate(clock.getNow()).slice(0, 4);
   const keepsNumber =
     isReplay &&
     typeof payload.proposalNo === 'string' &&
@@ -65,32 +68,30 @@ export function submitSignedSale(context, user, target) {
   const { database, clock } = context;
   const { operation, existing, client, isInScope } = target;
   const { payload } = operation;
-  const values = mergePayload(target, SALE_FIELDS);
-  assertValid(validateSale(values));
   const snapshot = parseSnapshot(payload.snapshot);
+  // The snapshot is what the client signed, so it wins over the payload's copies of its fields.
+  const values = { ...mergePayload(target, SALE_FIELDS), ...summarizeSnapshot(snapshot) };
+  assertValid(validateSale(values));
   const signing = readSigning(user, payload);
   if (existing?.contentHash === signing.contentHash) return existing;
   if (existing && !isSaleEditable(existing.status)) throw new ConflictError(existing);
 
+  if (client.deleted) {
+    const updatedAt = clock.getNow().toISOString();
+    saveRecord(database, 'client', { ...client, deleted: false, updatedAt });
+  }
+  const totalCents = payload.monthlyTotalCents ?? snapshot.monthlyTotalCents;
   const sale = saveStatusChange(context, user, {
     ...existing,
     ...values,
     ...signing,
-    // The snapshot is what the client signed, so it wins over the payload's copies of these fields.
-    planId: snapshot.plan.id,
-    planName: snapshot.plan.name,
-    region: snapshot.region.code,
-    beneficiaryIds: snapshot.beneficiaries.map((beneficiary) => beneficiary.id),
-    monthlyTotalCents: snapshot.monthlyTotalCents,
-    startDate: snapshot.startDate,
-    paymentDay: snapshot.paymentDay,
     id: operation.entityId,
     clientId: client.id,
     ownerId: user.id,
     status: 'submitted',
     snapshot: null,
     proposalNo: assignProposalNo(context, operation),
-    reviewFlags: listReviewFlags(database, { sale: values, snapshot, client, isInScope }),
+    reviewFlags: listReviewFlags(database, { totalCents, snapshot, client, isInScope }),
     createdAt: getCreatedAt(clock, target),
   });
   insertSaleDocument(database, { ...payload, saleId: sale.id });
