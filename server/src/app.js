@@ -3,22 +3,23 @@ import express from 'express';
 import helmet from 'helmet';
 import { createLogger } from './logger.js';
 import { createErrorHandler } from './middleware/errorHandler.js';
-import { createSignInLimiters } from './middleware/rateLimits.js';
+import { createResetLimiters, createSignInLimiters } from './middleware/rateLimits.js';
 import { createAssetRouter } from './pages/assets.js';
 import { createAdminRouter } from './routes/admin/index.js';
 import { createApiRouter } from './routes/api.js';
+import { createPasswordRouter } from './routes/password.js';
 
 /**
  * Builds the HTTP application. Services receive the same dependencies as their `context`.
  *
  * @param {object} dependencies.mailer Has Nodemailer's `sendMail`.
  * @param {{ getNow: () => Date }} dependencies.clock
- * @param {{ publicUrl: string, mailFrom: string, trustedProxies?: string }} dependencies.config
+ * @param {{ publicUrl: string, mailFrom: string, trustedProxies?: string[] }} dependencies.config
  */
 export function createApp({ database, mailer, clock, config, logger = createLogger() }) {
-  // The API and the back office count failed sign-ins together.
-  const signInLimiters = createSignInLimiters();
-  const context = { database, mailer, clock, config, logger, signInLimiters };
+  // The API and the web pages count attempts together.
+  const limiters = { signInLimiters: createSignInLimiters(), resetLimiters: createResetLimiters() };
+  const context = { database, mailer, clock, config, logger, ...limiters };
   const app = express();
   app.set('etag', false);
   app.set('trust proxy', config.trustedProxies);
@@ -27,6 +28,7 @@ export function createApp({ database, mailer, clock, config, logger = createLogg
   app.get('/', (_request, response) => response.redirect('/admin'));
   app.use('/assets', createAssetRouter());
   app.use('/admin', createAdminRouter(context));
+  app.use('/password', createPasswordRouter(context));
   app.use(createApiRouter(context));
   app.use(createErrorHandler(logger));
   return app;

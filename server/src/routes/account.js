@@ -1,6 +1,5 @@
 import { Router } from 'express';
 import { ApiError } from '../errors.js';
-import { createResetLimiters, createSignInLimiters } from '../middleware/rateLimits.js';
 import { listTeamMembers } from '../repositories/users.js';
 import { requestPasswordReset } from '../services/passwordReset.js';
 import { signIn, signOut } from '../services/sessions.js';
@@ -9,11 +8,11 @@ import { getAcceptedLanguage } from './requestLanguage.js';
 export function createAccountRouter(context) {
   const router = Router();
 
-  router.post('/auth/login', createSignInLimiters(), async (request, response) => {
+  router.post('/auth/login', context.signInLimiters, async (request, response) => {
     response.json(await signIn(context, request.body));
   });
 
-  router.post('/auth/reset', createResetLimiters(), async (request, response) => {
+  router.post('/auth/reset', context.resetLimiters, async (request, response) => {
     // Responding first keeps the response time from revealing which accounts exist.
     response.status(202).end();
     const language = getAcceptedLanguage(request);
