@@ -67,3 +67,11 @@ export function insertSubmittedSale(
   const catalog = getCurrentCatalog(context.database);
   return applyOperation(context, user, buildSigningOperation({ client, catalog, ...options }));
 }
+
+export function updateRecord(context, user, entity, record, payload) {
+  return applyOperation(context, user, buildUpdateOperation(entity, record, payload));
+}
+
+export function reassignClient(context, user, client, newOwner) {
+  return updateRecord(context, user, 'client', client, { ownerId: newOwner.id });
+}

@@ -1,0 +1,3 @@
+export function readMailLink(mail) {
+  return new URL(mail.text.match(/https?:\/\/\S+/)[0]);
+}
