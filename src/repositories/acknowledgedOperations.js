@@ -1,5 +1,3 @@
-import { getCurrentTimeMs } from './time';
-
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const COLUMNS = [
   'sequence',
@@ -17,10 +15,10 @@ const COLUMNS = [
 export async function archiveOperations(store, acknowledgements) {
   const json = JSON.stringify(acknowledgements);
   await store.database.runStatement(
-    `INSERT INTO acknowledged_operations (${COLUMNS}, proposalNo, acknowledgedAt)
-     SELECT ${COLUMNS.map((column) => `outbox.${column}`)}, value ->> 'proposalNo', ?
+    `INSERT INTO acknowledged_operations (${COLUMNS}, proposalNo)
+     SELECT ${COLUMNS.map((column) => `outbox.${column}`)}, value ->> 'proposalNo'
      FROM json_each(?) CROSS JOIN outbox WHERE outbox.sequence = value ->> 'sequence'`,
-    [getCurrentTimeMs(store), json],
+    [json],
   );
   await store.database.runStatement(
     "DELETE FROM outbox WHERE sequence IN (SELECT value ->> 'sequence' FROM json_each(?))",
@@ -28,14 +26,24 @@ export async function archiveOperations(store, acknowledgements) {
   );
 }
 
-export function deleteExpiredOperations(store) {
-  const sql = 'DELETE FROM acknowledged_operations WHERE acknowledgedAt < ?';
-  return store.database.runStatement(sql, [getCurrentTimeMs(store) - RETENTION_MS]);
+/** Retention follows the server's clock, so that a wrong date on the phone cannot shorten it. */
+export async function deleteExpiredOperations({ database }, serverTimeMs) {
+  await database.runStatement(
+    'UPDATE acknowledged_operations SET expiresAt = ? WHERE expiresAt IS NULL',
+    [serverTimeMs + RETENTION_MS],
+  );
+  await database.runStatement('DELETE FROM acknowledged_operations WHERE expiresAt < ?', [
+    serverTimeMs,
+  ]);
 }
 
 /** Returns every acknowledged operation to its position, and marks the whole outbox as a replay. */
 export function requeueAcknowledgedOperations({ database }) {
   return database.runScript(`
+    -- A signed sale whose acknowledgement was lost keeps the number that a pull has delivered.
+    UPDATE outbox SET proposalNo = record ->> 'proposalNo' FROM server_copies
+    WHERE server_copies.id = entityId AND record ->> 'contentHash' = payload ->> 'contentHash';
+
     INSERT INTO outbox (${COLUMNS}, proposalNo) SELECT ${COLUMNS}, proposalNo FROM acknowledged_operations;
     DELETE FROM acknowledged_operations;
     DELETE FROM outbox

@@ -5,6 +5,7 @@ import { AppError } from '@services/errors';
 
 import {
   enqueueOperation,
+  hasSigningOperation,
   listRecordOperations,
   mergeOperations,
   replaceOperations,
@@ -22,6 +23,13 @@ export function assertValid(fieldErrors) {
   });
 }
 
+/** The row can show the server's unsigned copy while the signature is still in the outbox. */
+export function assertUnsigned(recordId, queuedOperations) {
+  if (hasSigningOperation(queuedOperations)) {
+    throw new AppError('sale_read_only', `sale ${recordId} is already signed`);
+  }
+}
+
 /** A change to a record whose operation was refused is a correction, and replaces that operation. */
 async function enqueueChange(store, entity, record, { kind, payload }) {
   const clientId = getClientId(entity, record);
@@ -34,6 +42,7 @@ async function enqueueChange(store, entity, record, { kind, payload }) {
     payload,
   };
   const queuedOperations = await listRecordOperations(store, record.id);
+  assertUnsigned(record.id, queuedOperations);
   const [firstOperation] = queuedOperations;
   if (!firstOperation) await saveServerCopies(store, [{ entity, record }]);
 

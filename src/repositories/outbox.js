@@ -38,10 +38,12 @@ export function countUnsyncedRecords({ database }) {
 
 /** Appends an operation, or inserts it at `sequence`, the position of the one that it replaces. */
 export async function enqueueOperation(store, operation) {
-  const { sequence = null, entity, entityId, clientId, kind, baseVersion, payload } = operation;
+  const { entity, entityId, clientId, kind, baseVersion, payload } = operation;
+  const { sequence = null, isReplay = 0, proposalNo = null } = operation;
   await store.database.runStatement(
-    `INSERT INTO outbox (sequence, entity, entityId, clientId, kind, baseVersion, payload, id, createdAt)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    `INSERT INTO outbox
+       (sequence, entity, entityId, clientId, kind, baseVersion, isReplay, proposalNo, payload, id, createdAt)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
       sequence,
       entity,
@@ -49,6 +51,8 @@ export async function enqueueOperation(store, operation) {
       clientId,
       kind,
       baseVersion,
+      isReplay,
+      proposalNo,
       JSON.stringify(payload),
       store.services.crypto.createUuid(),
       getCurrentInstant(store),
@@ -57,8 +61,14 @@ export async function enqueueOperation(store, operation) {
   store.notifyEnqueued();
 }
 
+/** Deletes a record's operations, except those that carry a signature. */
 export function deleteOperations({ database }, entityId) {
-  return database.runStatement('DELETE FROM outbox WHERE entityId = ?', [entityId]);
+  const sql = "DELETE FROM outbox WHERE entityId = ? AND kind <> 'sign'";
+  return database.runStatement(sql, [entityId]);
+}
+
+export function hasSigningOperation(operations) {
+  return operations.some((operation) => operation.kind === 'sign');
 }
 
 /** Returns one operation, at the position of the first, with the effect of all `operations`. */

@@ -2,8 +2,13 @@ import { LIMITS } from '@soleira/domain';
 
 import { JSON_LIST } from './sql';
 
-/** An operation of this kind and state means that the server does not have the record yet. */
-const IS_UNDELIVERED_CREATE = "kind = 'create' AND state <> 'conflict'";
+/** A conflict or `out_of_scope` answer to a create shows that the server has the record. */
+const IS_UNDELIVERED_CREATE =
+  "kind = 'create' AND state <> 'conflict' AND lastError IS NOT 'out_of_scope'";
+
+/** The record whose absence from the user's scope made the server refuse an operation. */
+const MISSING_RECORD_ID = `CASE WHEN lastError = 'not_found' THEN entityId
+  WHEN lastError IN ('client_not_found', 'out_of_scope') THEN clientId END`;
 
 /**
  * Lists, without payloads, the first operations that are due at `nowMs` and are not held back by an
@@ -83,9 +88,13 @@ function requeueOperations({ database }, condition, parameters) {
   );
 }
 
-/** A refused signed sale is included: the cause, such as a missing client, may have gone. */
+/** A refused signed sale and its client's create are included, because the cause may have gone. */
 export function requeueUndeliveredOperations(store) {
-  return requeueOperations(store, "state = 'failed' OR kind = 'sign'");
+  return requeueOperations(
+    store,
+    `state = 'failed' OR kind = 'sign'
+     OR (kind = 'create' AND entityId IN (SELECT clientId FROM outbox WHERE kind = 'sign'))`,
+  );
 }
 
 export function requeueRecordOperations(store, entityId) {
@@ -94,4 +103,20 @@ export function requeueRecordOperations(store, entityId) {
 
 export function requeueAllOperations(store) {
   return requeueOperations(store, 'true');
+}
+
+/** @returns {Promise<Set<string>>} The records that refused operations need on the server. */
+export async function listMissingRecordIds({ database }) {
+  const rows = await database.selectAll(
+    `SELECT ${MISSING_RECORD_ID} AS recordId FROM outbox WHERE recordId IS NOT NULL`,
+  );
+  return new Set(rows.map((row) => row.recordId));
+}
+
+/** Requeues the operations that were refused because one of `recordIds` was missing. */
+export async function requeueDependentOperations(store, recordIds) {
+  if (recordIds.length === 0) return;
+  await requeueOperations(store, `${MISSING_RECORD_ID} IN ${JSON_LIST}`, [
+    JSON.stringify(recordIds),
+  ]);
 }

@@ -10,7 +10,8 @@ const UNCONFIRMED_IDS = '(SELECT id FROM unconfirmed_records)';
 const HAS_NO_OPERATION = 'id NOT IN (SELECT entityId FROM outbox)';
 
 const DELETE_ORPHANED_DOCUMENTS = `DELETE FROM sale_documents
-  WHERE contentHash NOT IN (SELECT contentHash FROM sales WHERE contentHash IS NOT NULL)`;
+  WHERE contentHash NOT IN (SELECT contentHash FROM sales WHERE contentHash IS NOT NULL)
+    AND contentHash NOT IN (SELECT contentHash FROM unconfirmed_contracts)`;
 
 function runStatements({ database }, statements) {
   return database.runScript(statements.join(';\n'));

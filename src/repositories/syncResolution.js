@@ -2,6 +2,7 @@
 import { AppError } from '@services/errors';
 
 import {
+  hasSigningOperation,
   listRecordOperations,
   mergeOperations,
   replaceOperations,
@@ -12,33 +13,38 @@ import { upsertRecords } from './records';
 import { findServerCopy, revertToServerCopy } from './serverCopies';
 import { runTransaction } from './transaction';
 
-export function retryRecord(store, entityId) {
-  return runTransaction(store, (store) => requeueRecordOperations(store, entityId));
+export async function retryRecord(store, entityId) {
+  await runTransaction(store, (store) => requeueRecordOperations(store, entityId));
+  store.notifyEnqueued();
 }
 
-export function retryAllRecords(store) {
-  return runTransaction(store, requeueAllOperations);
+export async function retryAllRecords(store) {
+  await runTransaction(store, requeueAllOperations);
+  store.notifyEnqueued();
 }
 
 /** Lists the operations that `discardChanges` drops. A new client takes its records with it. */
 export async function listDiscardedOperations(store, entityId) {
   const operations = await listRecordOperations(store, entityId);
-  const createsClient = operations[0]?.entity === 'client' && operations[0].kind === 'create';
-  const isNewClient = createsClient && !(await findServerCopy(store, entityId));
-  return isNewClient ? selectOperations(store, 'clientId = ?', [entityId]) : operations;
+  const [first] = operations;
+  if (first?.entity !== 'client' || first.kind !== 'create') return operations;
+  const isOnServer = first.lastError === 'out_of_scope' || (await findServerCopy(store, entityId));
+  return isOnServer ? operations : selectOperations(store, 'clientId = ?', [entityId]);
 }
 
 /** Serves "Discard" and "Take server". It never drops a signed sale or its client's create. */
 export function discardChanges(store, entityId) {
   return runTransaction(store, async (store) => {
     const operations = await listDiscardedOperations(store, entityId);
-    if (operations.some((operation) => operation.kind === 'sign')) {
+    if (hasSigningOperation(operations)) {
       throw new AppError('signed_sale_protected', `record ${entityId} is needed by a signed sale`);
     }
     if (operations[0]?.state === 'pending') {
       throw new AppError('sync_in_progress', `record ${entityId} may be in flight`);
     }
     for (const operation of operations) await revertToServerCopy(store, operation);
+    // The dropped operations may have held others back.
+    store.notifyEnqueued();
   });
 }
 
@@ -63,6 +69,7 @@ export function keepLocalChanges(store, { entityId, serverVersion }) {
       ...merged,
       kind: deleted ? 'delete' : 'update',
       baseVersion: serverVersion,
+      isReplay: 0,
     });
   });
 }

@@ -1,5 +1,6 @@
 import { isSaleEditable, pickChangedFields } from '@soleira/domain';
 
+import { archiveOperations } from '@repositories/acknowledgedOperations';
 import { listRecordOperations, mergeOperations } from '@repositories/outbox';
 import { saveDeliveryStates } from '@repositories/outboxDelivery';
 import { upsertRecords } from '@repositories/records';
@@ -28,8 +29,16 @@ export async function applyConflict(store, { operation, result: { serverRecord }
     await upsertRecords(store, entity, [serverRecord]);
     return;
   }
-  const localChange = mergeOperations(await listRecordOperations(store, entityId));
-  if (isStatusConflict(localChange, serverRecord) || isAlreadyApplied(localChange, serverRecord)) {
+  const operations = await listRecordOperations(store, entityId);
+  const localChange = mergeOperations(operations);
+  if (isAlreadyApplied(localChange, serverRecord)) {
+    // A restore can undo the other user's identical change, so these stay available for replay.
+    await archiveOperations(
+      store,
+      operations.map(({ sequence }) => ({ sequence })),
+    );
+    await revertToServerCopy(store, operation);
+  } else if (isStatusConflict(localChange, serverRecord)) {
     await revertToServerCopy(store, operation);
   }
 }

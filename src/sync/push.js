@@ -8,11 +8,13 @@ import { getRetryDelayMs, MAX_ATTEMPTS } from './backoff';
 import { loadNextBatch, toWireOperation } from './batch';
 import { applyResults } from './pushResults';
 
-// One failing operation must not starve the rest, but an unreachable server must not cost one
-// timeout for each queued operation.
+// An unreachable server must not cost one timeout for each queued operation.
 const MAX_CONSECUTIVE_FAILURES = 3;
 
-const ERRORS_THAT_END_THE_PUSH = ['unauthorized', 'server_restored'];
+/** A rejected token, a restore or a storage error says nothing about the operations sent. */
+function isBatchFailure(error) {
+  return error instanceof RequestError && !['unauthorized', 'server_restored'].includes(error.code);
+}
 
 function countAttempt(operation, nowMs) {
   const attempts = operation.attempts + 1;
@@ -27,8 +29,9 @@ function getRefusalState(error) {
 }
 
 /** A refusal of several operations does not say which one caused it, so each is resent alone. */
-function recordBatchFailure(store, batch, error) {
-  const nowMs = getCurrentTimeMs(store);
+function recordBatchFailure(store, { batch, error, startTimeMs }) {
+  // A clock set back during the push must not make the batch due again in this push.
+  const nowMs = Math.max(startTimeMs, getCurrentTimeMs(store));
   const failedOperations = batch.map((operation) => {
     const failedOperation = { ...operation, isSentAlone: 1, lastError: error.code };
     if (error.isTransient) return { ...failedOperation, ...countAttempt(operation, nowMs) };
@@ -50,12 +53,12 @@ async function pushBatch(store, batch) {
 }
 
 /**
- * Sends every operation that is due, in order.
+ * Sends, in order, the operations that are due at `startTimeMs`. It stops early after
+ * MAX_CONSECUTIVE_FAILURES failed requests.
  *
  * @returns {Promise<RequestError | null>} The last transient failure, already recorded in the outbox.
  */
-export async function pushOutbox(store, reportProgress) {
-  const startTimeMs = getCurrentTimeMs(store);
+export async function pushOutbox(store, reportProgress, startTimeMs = getCurrentTimeMs(store)) {
   let transientError = null;
   let consecutiveFailureCount = 0;
   let sentCount = 0;
@@ -68,9 +71,8 @@ export async function pushOutbox(store, reportProgress) {
       sentCount += batch.length;
       consecutiveFailureCount = 0;
     } catch (error) {
-      if (!(error instanceof RequestError) || ERRORS_THAT_END_THE_PUSH.includes(error.code))
-        throw error;
-      await recordBatchFailure(store, batch, error);
+      if (!isBatchFailure(error)) throw error;
+      await recordBatchFailure(store, { batch, error, startTimeMs });
       if (error.isTransient) {
         transientError = error;
         consecutiveFailureCount += 1;

@@ -9,10 +9,12 @@ import { AppError } from '@services/errors';
 import { createObservableState } from '@services/observable';
 
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from './backoff';
+import { createRunQueue } from './runQueue';
 import { runSyncCycle } from './syncCycle';
+import { createSyncTriggers } from './syncTriggers';
 
-const WRITE_DELAY_MS = 1000;
 const INTERVAL_MS = 15 * 60 * 1000;
+const MANUAL_OPTIONS = { requeueFailed: true, isManual: true };
 
 /**
  * @typedef {object} SyncStatus
@@ -22,101 +24,76 @@ const INTERVAL_MS = 15 * 60 * 1000;
  * @property {string | null} errorCode Why the last cycle failed, or null if it succeeded.
  */
 
-function prepareOutbox(store, { requeueFailed }) {
-  return runTransaction(store, async (store) => {
-    if (requeueFailed) await requeueUndeliveredOperations(store);
+/** @type {SyncStatus} */
+const INITIAL_STATUS = { isOnline: true, isSyncing: false, progress: null, errorCode: null };
+
+async function prepareOutbox(store, requeueFailed) {
+  if (requeueFailed) {
+    await requeueUndeliveredOperations(store);
+    await clearBackoffAfter(store, 0);
+  } else {
     // A retry time beyond the longest delay means that the clock was set back.
-    await clearBackoffAfter(
-      store,
-      requeueFailed ? 0 : getCurrentTimeMs(store) + MAX_RETRY_DELAY_MS,
-    );
-  });
+    await clearBackoffAfter(store, getCurrentTimeMs(store) + MAX_RETRY_DELAY_MS);
+  }
 }
 
-/** Decides when to sync, runs one cycle at a time, and publishes its SyncStatus. */
-export function createSyncEngine(store) {
-  const { clock, network, appState } = store.services;
-  const status = createObservableState({
-    isOnline: true,
-    isSyncing: false,
-    progress: null,
-    errorCode: null,
-  });
-  let subscriptions = [];
-  let isStarted = false;
-  let lastRun = Promise.resolve();
-  let waitingOptions = null;
-  let failureCount = 0;
-  let retryTimerId;
-  let writeTimerId;
+/** Returns the time until the next cycle: the regular one, or an earlier retry. */
+async function calculateNextRunDelayMs(store, { failureCount, startTimeMs }) {
+  const cycleDelayMs = failureCount > 0 ? getRetryDelayMs(failureCount) : INTERVAL_MS;
+  // An unreadable outbox has already failed the cycle, which is retried after `cycleDelayMs`.
+  const nextAttemptAt = await findNextAttemptTime(store, startTimeMs).catch(() => null);
+  if (nextAttemptAt === null) return cycleDelayMs;
+  return Math.min(cycleDelayMs, Math.max(0, nextAttemptAt - getCurrentTimeMs(store)));
+}
 
-  function updateConnection(isOnline) {
-    const hasReconnected = isOnline && !status.getState().isOnline;
-    status.updateState({ isOnline });
-    return hasReconnected;
+/** Runs one sync cycle at a time, and publishes its SyncStatus. */
+export function createSyncEngine(store) {
+  const status = createObservableState(INITIAL_STATUS);
+  const { enqueueRun, hasWaitingRun } = createRunQueue(executeRun);
+  const triggers = createSyncTriggers(store.services, {
+    onTrigger: () => enqueueRun(),
+    onConnectionChange(isOnline) {
+      if (isReconnection(isOnline)) enqueueRun({ requeueFailed: true });
+      status.updateState({ isOnline });
+    },
+  });
+  let failureCount = 0;
+
+  function isReconnection(isOnline) {
+    return isOnline && !status.getState().isOnline;
   }
 
-  async function executeRun(options) {
-    const isOnline = await network.isConnected();
-    const hasReconnected = updateConnection(isOnline);
-    await prepareOutbox(store, { requeueFailed: options.requeueFailed || hasReconnected });
-    if (!isOnline && !options.ignoreOffline) return INTERVAL_MS;
+  async function attemptCycle({ requeueFailed, isManual, forceCatalog }) {
+    const isOnline = await store.services.network.isConnected();
+    const shouldRequeue = requeueFailed || isReconnection(isOnline);
+    status.updateState({ isOnline });
+    await runTransaction(store, (store) => prepareOutbox(store, shouldRequeue));
+    const isPaused = !isOnline || status.getState().errorCode === 'unauthorized';
+    if (isPaused && !isManual) return;
 
     status.updateState({ isSyncing: true });
-    const startTimeMs = getCurrentTimeMs(store);
     await runSyncCycle(store, {
-      forceCatalog: options.forceCatalog,
+      forceCatalog,
       reportProgress: (progress) => status.updateState({ progress }),
-      shouldYield: () => waitingOptions !== null,
-    }).then(recordSuccess, recordFailure);
-
-    const nextAttemptAt = (await findNextAttemptTime(store, startTimeMs)) ?? Infinity;
-    const cycleDelayMs = failureCount > 0 ? getRetryDelayMs(failureCount) : INTERVAL_MS;
-    return Math.max(
-      WRITE_DELAY_MS,
-      Math.min(cycleDelayMs, nextAttemptAt - getCurrentTimeMs(store)),
-    );
-  }
-
-  function recordSuccess() {
+      shouldYield: hasWaitingRun,
+    });
     failureCount = 0;
     status.updateState({ isOnline: true, errorCode: null });
   }
 
-  function recordFailure(error) {
-    failureCount += 1;
-    status.updateState({ errorCode: error instanceof AppError ? error.code : 'storage_error' });
-    return getRetryDelayMs(failureCount);
-  }
-
-  async function startWaitingRun() {
-    const options = waitingOptions;
-    waitingOptions = null;
-    clock.clearTimeout(retryTimerId);
-    clock.clearTimeout(writeTimerId);
-    const nextRunDelayMs = await executeRun(options).catch(recordFailure);
-    if (isStarted) retryTimerId = clock.setTimeout(enqueueForegroundRun, nextRunDelayMs);
+  async function executeRun(options) {
+    triggers.clearTimers();
+    const startTimeMs = getCurrentTimeMs(store);
+    try {
+      await attemptCycle(options);
+    } catch (error) {
+      failureCount += 1;
+      status.updateState({ errorCode: error instanceof AppError ? error.code : 'storage_error' });
+    }
+    triggers.scheduleNextRun(await calculateNextRunDelayMs(store, { failureCount, startTimeMs }));
     status.updateState({ isSyncing: false, progress: null });
     return status.getState();
   }
-
-  /** Requests that arrive during a run share the single run that follows it. */
-  function enqueueRun(options = {}) {
-    if (waitingOptions === null) lastRun = lastRun.then(startWaitingRun);
-    waitingOptions = { ...waitingOptions, ...options };
-    return lastRun;
-  }
-
-  function enqueueForegroundRun() {
-    if (appState.getState() === 'active') enqueueRun();
-  }
-
-  function handleConnectionChange(isOnline) {
-    const hasReconnected = updateConnection(isOnline);
-    if (hasReconnected) enqueueRun({ requeueFailed: true });
-  }
-
-  const manualOptions = { requeueFailed: true, ignoreOffline: true };
 
   return {
     /** @returns {SyncStatus} */
@@ -124,32 +101,18 @@ export function createSyncEngine(store) {
     subscribe: status.subscribe,
 
     start() {
-      isStarted = true;
-      subscriptions = [
-        network.subscribe(handleConnectionChange),
-        appState.subscribe(enqueueForegroundRun),
-      ];
+      triggers.start();
       return enqueueRun({ requeueFailed: true });
     },
-
-    stop() {
-      isStarted = false;
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      clock.clearTimeout(retryTimerId);
-      clock.clearTimeout(writeTimerId);
-    },
+    stop: triggers.stop,
 
     /** Sends what is due, if the phone is online. Resolves with the SyncStatus; never rejects. */
     syncIfOnline: () => enqueueRun(),
 
     /** Tries at once, whatever the connection state and backoff. Resolves as `syncIfOnline` does. */
-    syncNow: () => enqueueRun(manualOptions),
+    syncNow: () => enqueueRun(MANUAL_OPTIONS),
 
-    forceCatalogRefresh: () => enqueueRun({ ...manualOptions, forceCatalog: true }),
-
-    scheduleSyncAfterWrite() {
-      clock.clearTimeout(writeTimerId);
-      if (isStarted) writeTimerId = clock.setTimeout(() => enqueueRun(), WRITE_DELAY_MS);
-    },
+    forceCatalogRefresh: () => enqueueRun({ ...MANUAL_OPTIONS, forceCatalog: true }),
+    scheduleSyncAfterWrite: triggers.scheduleAfterWrite,
   };
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 
 import { registerCleanup } from './cleanup';
+import { createBackup, openDatabaseImage } from './serverBackups';
 import { loadServerModule } from './serverModules';
 
 const { FAULT_MODES } = loadServerModule('dev/server/faultModes.mjs');
@@ -40,12 +41,14 @@ function createServerActions(context, { rep, admin }) {
 export async function startTestServer({ catalog } = {}) {
   const context = contextSupport.createTestContext();
   const seeded = contextSupport.seedTestData(context, { catalog });
-  const app = createApp(context);
+  let app = createApp(context);
   const requestLog = [];
   let faultMiddleware = FAULT_MODES.normal;
 
   const server = http.createServer((request, response) => {
     requestLog.push(`${request.method} ${request.url.split('?')[0]}`);
+    // Node would take this header from the system clock.
+    response.setHeader('Date', context.clock.getNow().toUTCString());
     faultMiddleware(request, response, () => app(request, response));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -63,6 +66,11 @@ export async function startTestServer({ catalog } = {}) {
     /** @param {string | Function} mode A key of FAULT_MODES, or a middleware. */
     setMode(mode) {
       faultMiddleware = FAULT_MODES[mode] ?? mode;
+    },
+    createBackup: () => createBackup(context.database),
+    restoreBackup(backup) {
+      context.database = openDatabaseImage(backup);
+      app = createApp(context);
     },
   };
 }

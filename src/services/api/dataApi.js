@@ -44,7 +44,11 @@ export function createDataApi(services, { token, onAuthenticated, onUnauthorized
   async function sendSyncRequest(epoch, request) {
     const headers = epoch ? { 'Server-Epoch': epoch } : {};
     const response = await sendRequest({ ...request, headers, timeoutMs: SYNC_TIMEOUT_MS });
-    return { ...response.data, epoch: response.headers['server-epoch'] ?? epoch };
+    return {
+      ...response.data,
+      epoch: response.headers['server-epoch'] ?? epoch,
+      serverTimeMs: Date.parse(response.headers.date) || null,
+    };
   }
 
   return {
@@ -55,7 +59,7 @@ export function createDataApi(services, { token, onAuthenticated, onUnauthorized
       return sendSyncRequest(epoch, { method: 'post', url: '/sync', data: { ops }, isExpected });
     },
 
-    /** @returns {Promise<Schemas['ChangePage'] & { epoch: string }>} */
+    /** @returns {Promise<Schemas['ChangePage'] & { epoch: string, serverTimeMs: number | null }>} */
     getChanges({ cursor, epoch }) {
       const params = { since: cursor };
       return sendSyncRequest(epoch, { url: '/changes', params, isExpected: isChangePage });

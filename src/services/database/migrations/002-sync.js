@@ -32,10 +32,13 @@ CREATE TABLE acknowledged_operations (
   kind TEXT NOT NULL,
   baseVersion INTEGER NOT NULL,
   createdAt TEXT NOT NULL,
-  acknowledgedAt INTEGER NOT NULL,
+  -- Unix milliseconds on the server's clock; null until the next pull reports that clock.
+  expiresAt INTEGER,
   proposalNo TEXT,
   payload TEXT NOT NULL
 ) STRICT;
+
+CREATE INDEX acknowledged_operations_by_expiry ON acknowledged_operations (expiresAt);
 
 -- The latest known server state of each record that has an operation in the outbox.
 CREATE TABLE server_copies (
@@ -47,4 +50,10 @@ CREATE TABLE server_copies (
 
 -- The records that a full pull has not delivered yet.
 CREATE TABLE unconfirmed_records (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
+-- The user's signed sales that had no operation left to replay when the server was restored.
+CREATE TABLE unconfirmed_contracts (
+  contentHash TEXT PRIMARY KEY,
+  sale TEXT NOT NULL
+) STRICT;
 `;
