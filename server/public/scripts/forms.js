@@ -1,5 +1,6 @@
 const submittedForms = new Set();
-const changedForms = new Set();
+// A form that the server returns unsaved is marked as changed from the start.
+const changedForms = new Set(document.querySelectorAll('form[data-warn-unsaved="changed"]'));
 
 document.addEventListener('click', ({ target }) => {
   const opener = target.closest('[data-open-dialog]');

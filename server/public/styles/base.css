@@ -37,6 +37,7 @@
 
 /* A tone sets the colours of the chip, banner or timeline dot that carries it. */
 .tone-neutral,
+.tone-deactivated,
 .tone-draft,
 .tone-cancelled {
   --tone-text: light-dark(#374151, #d1d5db);
@@ -45,6 +46,7 @@
 }
 
 .tone-primary,
+.tone-invited,
 .tone-proposal {
   --tone-text: light-dark(#1e40af, #93c5fd);
   --tone-container: light-dark(#dbeafe, #172c54);
@@ -66,6 +68,7 @@
 }
 
 .tone-success,
+.tone-active,
 .tone-approved {
   --tone-text: var(--success);
   --tone-container: var(--success-container);

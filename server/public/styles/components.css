@@ -84,8 +84,8 @@
   width: 36px;
   height: 36px;
   border-radius: 50%;
-  background: var(--primary-container);
-  color: var(--primary);
+  background: var(--tone-container, var(--primary-container));
+  color: var(--tone-text, var(--primary));
   font-size: 0.8125rem;
   font-weight: 600;
 }
@@ -187,5 +187,20 @@
   p {
     margin-top: 4px;
     font-size: 0.875rem;
+  }
+}
+
+.flag {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  color: var(--tone-text);
+  font-size: 0.8125rem;
+  font-weight: 500;
+  white-space: nowrap;
+
+  .icon {
+    width: 16px;
+    height: 16px;
   }
 }

@@ -227,6 +227,11 @@ textarea {
     flex: 0 1 200px;
   }
 
+  .field.wide {
+    flex-basis: 320px;
+  }
+
+  .field.compact,
   .field:has([type='date']) {
     flex-basis: 148px;
   }

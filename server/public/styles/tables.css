@@ -44,6 +44,17 @@ thead th {
   white-space: nowrap;
 }
 
+/* A right-aligned column needs extra space before a left-aligned one. */
+.numeric + :is(th, td):not(.numeric) {
+  padding-left: 28px;
+}
+
+th[scope='rowgroup'] {
+  padding-block: 6px;
+  background: var(--primary-container);
+  font-size: 0.8125rem;
+}
+
 /* The link's overlay makes its whole row clickable. */
 tr:has(.row-link) {
   position: relative;

@@ -25,3 +25,8 @@ export function loadPage(
     parameter,
   };
 }
+
+/** Applies the range of `loadPage` to rows that are already in memory. */
+export function sliceRange(rows, { limit, offset }) {
+  return rows.slice(offset, offset + limit);
+}

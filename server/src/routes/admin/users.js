@@ -1,0 +1,163 @@
+import { LANGUAGES, ROLES } from '@soleira/domain';
+import { Router } from 'express';
+import { translateFieldErrors } from '../../pages/fieldErrors.js';
+import { setFlash } from '../../pages/flash.js';
+import { readFields, readOption } from '../../pages/input.js';
+import { loadPage, sliceRange } from '../../pages/pagination.js';
+import { renderPage } from '../../pages/render.js';
+import { ACCOUNT_STATUSES } from '../../repositories/backOffice/accounts.js';
+import { countOwnedClients } from '../../repositories/backOffice/clients.js';
+import {
+  createAccount,
+  deactivateAccount,
+  getAccount,
+  inviteAccount,
+  isLastAdmin,
+  reactivateAccount,
+  updateAccount,
+} from '../../services/backOffice/accounts.js';
+import { reassignAllClients, resolveNewOwner } from '../../services/backOffice/reassignment.js';
+import { findSimilarTeam, getTeam } from '../../services/backOffice/teams.js';
+import { formatUserReference, searchUsers } from '../../services/backOffice/userSearch.js';
+
+const PROFILE_FIELDS = ['name', 'email', 'role', 'teamName'];
+
+function redirectToAccount(response, account, text, tone) {
+  setFlash(response, text, tone);
+  response.redirect(303, `/admin/users/${account.id}`);
+}
+
+function renderList(database, { query }, response) {
+  const { t } = response.locals;
+  const values = {
+    ...readFields(query, ['query', 'team']),
+    role: readOption(query, 'role', ROLES),
+    status: readOption(query, 'status', ACCOUNT_STATUSES),
+    clients: readOption(query, 'clients', ['owned']),
+  };
+  const team = values.team ? findSimilarTeam(database, values.team) : null;
+  const teamError = values.team && !team && t('validation.team_not_found');
+  const filters = { ...values, teamId: team?.id, ownsClients: values.clients === 'owned' };
+  const matches = teamError ? [] : searchUsers(database, filters);
+  const loadRow = ({ id }) => ({
+    ...getAccount(database, id),
+    clientCount: countOwnedClients(database, id),
+  });
+  renderPage(response, 'users/list', {
+    title: t('navigation.users'),
+    roles: ROLES,
+    statuses: ACCOUNT_STATUSES,
+    values,
+    teamError,
+    page: loadPage(query, (range) => sliceRange(matches, range).map(loadRow)),
+  });
+}
+
+function renderInvitationForm(response, values, errors = {}) {
+  const title = response.locals.t('users.invite');
+  renderPage(response, 'users/invite', { title, roles: ROLES, values, errors });
+}
+
+function renderAccount(database, account, response, form) {
+  renderPage(response, 'users/detail', {
+    title: account.name,
+    roles: ROLES,
+    account,
+    reference: formatUserReference(account),
+    team: account.teamId && getTeam(database, account.teamId),
+    clientCount: countOwnedClients(database, account.id),
+    isLastAdmin: isLastAdmin(database, account),
+    values: account,
+    newOwner: '',
+    errors: {},
+    ...form,
+  });
+}
+
+export function createUsersRouter(context) {
+  const { database } = context;
+  const router = Router();
+
+  async function sendInvitationMail({ user, body }, response, account) {
+    const { t } = response.locals;
+    const language = readOption(body, 'mailLanguage', LANGUAGES) || response.locals.language;
+    try {
+      await inviteAccount(context, user, { account, language });
+      redirectToAccount(response, account, t('user.invitationSent', { email: account.email }));
+    } catch (error) {
+      if (error.code !== 'mail_failed') throw error;
+      redirectToAccount(response, account, t('user.invitationFailed'), 'error');
+    }
+  }
+
+  router.param('userId', (request, response, next, userId) => {
+    request.account = getAccount(database, userId);
+    response.locals.pageUrl = `/admin/users/${userId}`;
+    next();
+  });
+
+  router.get('/', (request, response) => renderList(database, request, response));
+
+  router.get('/invite', (_request, response) => {
+    renderInvitationForm(response, { role: 'rep', mailLanguage: response.locals.language });
+  });
+
+  router.post('/invite', async (request, response) => {
+    const values = readFields(request.body, [...PROFILE_FIELDS, 'mailLanguage']);
+    try {
+      await sendInvitationMail(request, response, createAccount(context, request.user, values));
+    } catch (error) {
+      const errors = translateFieldErrors(response, error);
+      renderInvitationForm(response.status(error.status), values, errors);
+    }
+  });
+
+  router.get('/:userId', ({ account }, response) => renderAccount(database, account, response));
+
+  router.post('/:userId', ({ account, user, body }, response) => {
+    const values = readFields(body, PROFILE_FIELDS);
+    try {
+      updateAccount(context, user, { ...values, id: account.id });
+      redirectToAccount(response, account, response.locals.t('user.saved'));
+    } catch (error) {
+      const errors = translateFieldErrors(response, error);
+      renderAccount(database, account, response.status(error.status), { values, errors });
+    }
+  });
+
+  router.post('/:userId/invitation', async (request, response) => {
+    const { account } = request;
+    if (account.status === 'invited') return sendInvitationMail(request, response, account);
+    redirectToAccount(response, account, response.locals.t('user.noPendingInvitation'), 'info');
+  });
+
+  router.post('/:userId/deactivate', ({ account, user }, response) => {
+    try {
+      deactivateAccount(context, user, account.id);
+      redirectToAccount(response, account, response.locals.t('user.deactivated'));
+    } catch (error) {
+      redirectToAccount(response, account, translateFieldErrors(response, error).status, 'error');
+    }
+  });
+
+  router.post('/:userId/reactivate', ({ account, user }, response) => {
+    reactivateAccount(context, user, account.id);
+    redirectToAccount(response, account, response.locals.t('user.reactivated'));
+  });
+
+  router.post('/:userId/reassign', async ({ account, user, body }, response) => {
+    const { t } = response.locals;
+    const { newOwner } = readFields(body, ['newOwner']);
+    try {
+      const { id: newOwnerId, name } = resolveNewOwner(database, newOwner, account.id);
+      const transfer = { formerOwnerId: account.id, newOwnerId };
+      const count = await reassignAllClients(context, user, transfer);
+      redirectToAccount(response, account, t('reassignment.done', { count, name }));
+    } catch (error) {
+      const errors = translateFieldErrors(response, error);
+      renderAccount(database, account, response.status(error.status), { newOwner, errors });
+    }
+  });
+
+  return router;
+}
