@@ -14,8 +14,24 @@ import { findUserByEmail, findUserById, insertUser } from '../repositories/users
 import { recordAudit } from './audit.js';
 import { assertValid } from './validation.js';
 
-function findOrCreateTeam(database, name) {
+export function findOrCreateTeam(database, name) {
   return findTeamByName(database, name) ?? insertTeam(database, { id: randomUUID(), name });
+}
+
+/** @param {string} [user.id] Absent for a new user. */
+export function assertValidUser(database, { id, name, email, role, teamName }) {
+  assertValid(
+    collectErrors({
+      name: checkText(name),
+      email: checkEmail(email),
+      role: checkOption(role, ROLES),
+      teamName: role === 'admin' ? checkOptional(teamName, checkText) : checkText(teamName),
+    }),
+  );
+  const emailOwner = findUserByEmail(database, email);
+  if (emailOwner && emailOwner.id !== id) {
+    throw new ApiError('email_taken', `email ${email} is in use`, { email: 'email_taken' });
+  }
 }
 
 /**
@@ -25,18 +41,8 @@ function findOrCreateTeam(database, name) {
  */
 export function createUser(context, actor, { name, email, role, teamName, passwordHash = null }) {
   const { database, clock } = context;
-  assertValid(
-    collectErrors({
-      name: checkText(name),
-      email: checkEmail(email),
-      role: checkOption(role, ROLES),
-      teamName: role === 'admin' ? checkOptional(teamName, checkText) : checkText(teamName),
-    }),
-  );
   return runInTransaction(database, () => {
-    if (findUserByEmail(database, email)) {
-      throw new ApiError('email_taken', `email ${email} is in use`, { email: 'email_taken' });
-    }
+    assertValidUser(database, { name, email, role, teamName });
     const id = randomUUID();
     const teamId = teamName ? findOrCreateTeam(database, teamName.trim()).id : null;
     const createdAt = clock.getNow().toISOString();
