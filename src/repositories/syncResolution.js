@@ -42,7 +42,10 @@ export function discardChanges(store, entityId) {
     if (operations[0]?.state === 'pending') {
       throw new AppError('sync_in_progress', `record ${entityId} may be in flight`);
     }
-    for (const operation of operations) await revertToServerCopy(store, operation);
+    const operationsByRecord = new Map(
+      operations.map((operation) => [operation.entityId, operation]),
+    );
+    for (const operation of operationsByRecord.values()) await revertToServerCopy(store, operation);
     // The dropped operations may have held others back.
     store.notifyEnqueued();
   });
