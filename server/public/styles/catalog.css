@@ -21,6 +21,10 @@
     vertical-align: middle;
   }
 
+  th:has(.field) {
+    width: 320px;
+  }
+
   .button .icon {
     width: 16px;
     height: 16px;
@@ -86,12 +90,16 @@
   }
 }
 
-.publish-form > div {
+.publish-summary {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
+  justify-content: flex-end;
   gap: 16px;
+
+  > :first-child {
+    flex: 1 1 320px;
+  }
 
   .checkbox {
     margin-top: 8px;

@@ -2,8 +2,8 @@ import { isUtf8 } from 'node:buffer';
 import { CsvError, parse } from 'csv-parse/sync';
 import { CatalogError } from '../CatalogError.js';
 import { isEmptyCell } from './cells.js';
-import { countColumnNames } from './header.js';
-import { IMPORT_LIMITS } from './limits.js';
+import { countColumnNames, findHeaderIndex } from './header.js';
+import { assertSheetRowCount, IMPORT_LIMITS } from './limits.js';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const HEADER_SEARCH_BYTES = 16 * 1024;
@@ -17,35 +17,55 @@ function chooseDelimiter(content) {
   return DELIMITERS[nameCounts.indexOf(Math.max(...nameCounts))];
 }
 
-/** Numbers a record as a spreadsheet does: empty lines count, line breaks in a cell do not. */
-function getRowNumber({ records, empty_lines: emptyLineCount }) {
-  return records + emptyLineCount;
-}
-
-/** @returns {{ row: number, cells: string[] }[]} The rows that are not empty. */
-export function readCsvRows(content) {
-  if (!isUtf8(content)) throw new CatalogError([{ code: 'not_utf8' }]);
-  let rowCount = 0;
-  const readRecord = (cells, position) => {
-    if (cells.every(isEmptyCell)) return null;
-    rowCount += 1;
-    if (rowCount > IMPORT_LIMITS.rowCount + IMPORT_LIMITS.headerSearchRowCount) {
-      throw new CatalogError([{ code: 'too_many_rows' }]);
-    }
-    return { row: getRowNumber(position), cells };
-  };
+/**
+ * Calls `onRow` for each record. Rows are numbered from `firstRow` as a spreadsheet numbers them:
+ * empty lines count, and line breaks in a cell do not.
+ */
+function parseRows(content, { firstRow = 1, ...options }, onRow) {
+  const getRowNumber = (position) => firstRow - 1 + position.records + position.empty_lines;
   try {
-    return parse(content, {
+    parse(content, {
+      ...options,
       bom: true,
-      delimiter: chooseDelimiter(content),
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
-      on_record: readRecord,
+      on_record(cells, position) {
+        onRow({ row: getRowNumber(position), cells, endOffset: position.bytes });
+      },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new CatalogError([{ code: 'csv_malformed', row: getRowNumber(error) + 1 }]);
   }
+}
+
+/**
+ * csv-parse constructs an Error for each record whose length differs from the first one's, so
+ * starting at a title instead of the header would make a large file several times slower.
+ */
+function findLastTitleRow(content, delimiter) {
+  const rows = [];
+  parseRows(content, { delimiter, to: IMPORT_LIMITS.headerSearchRowCount }, (row) =>
+    rows.push(row),
+  );
+  return rows[findHeaderIndex(rows) - 1] ?? { row: 0, endOffset: 0 };
+}
+
+/** @returns {{ row: number, cells: string[] }[]} The rows that are not empty. */
+export function readCsvRows(content) {
+  if (!isUtf8(content)) throw new CatalogError([{ code: 'not_utf8' }]);
+  const delimiter = chooseDelimiter(content);
+  const titleRow = findLastTitleRow(content, delimiter);
+  const rows = [];
+  parseRows(
+    content.subarray(titleRow.endOffset),
+    { delimiter, firstRow: titleRow.row + 1 },
+    (row) => {
+      if (!row.cells.every(isEmptyCell)) rows.push(row);
+      assertSheetRowCount(rows.length);
+    },
+  );
+  return rows;
 }

@@ -25,15 +25,24 @@ function listPriceSources({ sheet, columnsByField, bandColumns }, { row, cells }
   return [buildSource(cells[band - 1] ?? '', band, price)];
 }
 
-/**
- * Finds a value to the right of the first price in a column with no name: a band without its
- * header, or the cents of a price that an unquoted comma split in two.
- */
-function findUnnamedCellIndex(header, cells, firstPriceColumn) {
-  return cells.findIndex(
-    (cell, index) =>
-      index >= firstPriceColumn && isEmptyCell(header.cells[index]) && !isEmptyCell(cell),
+/** Finds a price that an unquoted decimal comma split in two, which lengthens its row. */
+function findSplitPriceIssue(header, cells, priceSources) {
+  if (cells.length <= header.cells.length) return null;
+  const source = priceSources.find(
+    ({ price, priceColumn }) =>
+      /^(R\$)?\s*\d+(\.\d{3})*$/.test(price.trim()) && /^\d{1,2}$/.test(cells[priceColumn]),
   );
+  if (!source) return null;
+  const { price, priceColumn } = source;
+  return { code: 'price_split', column: priceColumn, value: `${price},${cells[priceColumn]}` };
+}
+
+/** Finds a value to the right of the first price that has no header, such as a band's price. */
+function findUnnamedColumnIssue(header, cells, [{ priceColumn }]) {
+  const isUnnamed = (cell, index) =>
+    index >= priceColumn && isEmptyCell(header.cells[index]) && !isEmptyCell(cell);
+  const index = cells.findIndex(isUnnamed);
+  return index < 0 ? null : { code: 'column_unnamed', column: index + 1, value: cells[index] };
 }
 
 /** Reads one row. `fields` lacks the plan's optional fields whose cell is empty or absent. */
@@ -61,10 +70,10 @@ export function parseDataRow(header, { row, cells }) {
     }
   }
 
-  const index = findUnnamedCellIndex(header, cells, priceSources[0].priceColumn);
-  if (index >= 0) {
-    issues.push({ code: 'column_unnamed', sheet, row, column: index + 1, value: cells[index] });
-  }
+  const layoutIssue =
+    findSplitPriceIssue(header, cells, priceSources) ??
+    findUnnamedColumnIssue(header, cells, priceSources);
+  if (layoutIssue) issues.push({ ...layoutIssue, sheet, row });
   const { region: regionName, ...fields } = values;
   return { fields, regionName, priceSources, issues };
 }

@@ -1,3 +1,5 @@
+import { CatalogError } from '../CatalogError.js';
+
 const MEGABYTE = 1024 * 1024;
 
 export const IMPORT_LIMITS = {
@@ -9,3 +11,10 @@ export const IMPORT_LIMITS = {
   inflatedBytes: 150 * MEGABYTE,
   cellCount: 20_000_000,
 };
+
+/** Lets a reader stop early, before it knows which of the `rowCount` rows are data. */
+export function assertSheetRowCount(rowCount) {
+  if (rowCount > IMPORT_LIMITS.rowCount + IMPORT_LIMITS.headerSearchRowCount) {
+    throw new CatalogError([{ code: 'too_many_rows' }]);
+  }
+}

@@ -8,6 +8,10 @@ export const ANS_DIGIT_COUNTS = { operatorAnsNumber: 6, planAnsNumber: 9 };
 const MAX_WAITING_DAYS = 999;
 const MAX_NETWORK_SIZE = 999_999;
 
+// Copied text can carry control characters, which would make a known name a new one. White space
+// and the joiner inside an emoji stay.
+const INVISIBLE_PATTERN = /(?![\t-\r]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}]/gu;
+
 const INTEGER_PATTERN =
   /^(\d{1,3}(?:[.,\s]\d{3})+|\d+)(?:[.,]0{1,2})?(?:\s*(?:dias?|days?|prestadores|providers))?$/i;
 
@@ -64,8 +68,7 @@ const FIELD_PARSERS = {
 
 /** @returns {{ value?: *, issue?: object }} Neither, if `rawText` is blank. */
 export function parseField(field, rawText) {
-  // Text copied from the web can carry invisible characters, which would make a name a new one.
-  const text = rawText.replace(/\p{Cf}/gu, '').trim();
+  const text = rawText.replace(INVISIBLE_PATTERN, '').trim();
   if (text === '') return {};
   const { value, error, ...parameters } = FIELD_PARSERS[field](text);
   return error ? { issue: { code: error, value: text, ...parameters } } : { value };

@@ -30,6 +30,8 @@ function isAmbiguous(cell, fractionDigits) {
 export function parsePrice(cell) {
   const text = String(cell).trim().replace(CURRENCY_PATTERN, '');
   if (/^[-−]\s*(R\$\s*)?\d/.test(text)) return { error: 'price_not_positive' };
+  // A spreadsheet saves only the digits that it shows, so 1,44E+02 may stand for 143,74.
+  if (/^[\d.,]+e[+-]?\d+$/i.test(text)) return { error: 'price_scientific' };
   const pattern = AMOUNT_PATTERNS.find((candidate) => candidate.test(text));
   if (!pattern) return { error: 'price_invalid' };
   const [, integerPart, fractionDigits = ''] = text.match(pattern);

@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { CatalogError } from '../CatalogError.js';
 import { isEmptyCell, parseColumnLetters } from './cells.js';
-import { IMPORT_LIMITS } from './limits.js';
+import { assertSheetRowCount, IMPORT_LIMITS } from './limits.js';
 
 const NON_EMPTY_CELL_PATTERN = /<(?:\w+:)?c\s[^>]*?\br="([A-Z]+)(\d+)"[^>/]*>/g;
 const ERROR_TYPE_PATTERN = /(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g;
@@ -34,9 +34,7 @@ function assertSheetSize(xml) {
     lastRow = Number(digits);
     lastColumn = Math.max(lastColumn, parseColumnLetters(letters));
   }
-  if (rowCount > IMPORT_LIMITS.rowCount + IMPORT_LIMITS.headerSearchRowCount) {
-    throw new CatalogError([{ code: 'too_many_rows' }]);
-  }
+  assertSheetRowCount(rowCount);
   if (lastRow * lastColumn > IMPORT_LIMITS.cellCount) {
     throw new CatalogError([{ code: 'workbook_too_large' }]);
   }
