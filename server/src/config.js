@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { UsageError } from './errors.js';
 
@@ -21,6 +22,16 @@ function parsePublicUrl(value) {
     );
   }
   return url.origin;
+}
+
+function parseTrustedProxies(value) {
+  const proxies = value.split(',').map((proxy) => proxy.trim());
+  if (!proxies.every((proxy) => proxy === 'loopback' || isIP(proxy.replace(/\/\d+$/, '')))) {
+    throw new UsageError(
+      `TRUSTED_PROXIES must be a comma-separated list of IP addresses or CIDR ranges, received ${value}`,
+    );
+  }
+  return proxies;
 }
 
 /** The error omits the value, which contains the SMTP password. */
@@ -66,7 +77,7 @@ export function readConfig(env) {
     port,
     databasePath: readDatabasePath(env),
     publicUrl: parsePublicUrl(env.PUBLIC_URL || `http://127.0.0.1:${port}`),
-    trustedProxies: env.TRUSTED_PROXIES || 'loopback',
+    trustedProxies: parseTrustedProxies(env.TRUSTED_PROXIES || 'loopback'),
     ...readMailConfig(env),
   };
 }
