@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 
 export const config = {
-  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  // Not process.env: Metro's cache can keep an address inlined by an earlier build.
+  apiUrl: Constants.expoConfig.extra.apiUrl,
   appVersion: Constants.expoConfig.version,
 };
