@@ -1,6 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+// Given only a maximum date, the native dialog limits selection to 1970 and later.
+const EARLIEST_DATE = new Date(1900, 0, 1);
+
 /**
  * Uses the imperative API: the library's component resets the open dialog to `value` whenever a
  * re-render changes a callback. The dialog's title and language come from the system.
@@ -8,7 +11,7 @@ import { useEffect, useEffectEvent } from 'react';
 export function AndroidDatePicker({
   mode,
   value,
-  minimumDate,
+  minimumDate = EARLIEST_DATE,
   maximumDate,
   confirmLabel,
   cancelLabel,

@@ -19,7 +19,7 @@ export function IosDatePicker({
   const [selectedDate, setSelectedDate] = useState(value);
 
   // The wheel shows an out-of-range `value` at the nearest limit without reporting a change.
-  const { minimumDate = selectedDate, maximumDate = Infinity } = pickerProps;
+  const { minimumDate = -Infinity, maximumDate = Infinity } = pickerProps;
   const displayedDate = new Date(Math.min(Math.max(selectedDate, minimumDate), maximumDate));
 
   return (
