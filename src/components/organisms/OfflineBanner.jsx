@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { Icon } from '@components/atoms/Icon';
+import { Text } from '@components/atoms/Text';
+import { useStyles } from '@hooks/useStyles';
+import { useSyncStatus } from '@hooks/useSync';
+import { useTranslation } from '@hooks/useTranslation';
+import { spacing } from '@themes/metrics';
+
+/** A strip below the AppBar while the phone has no connection. */
+export function OfflineBanner() {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const { isOnline } = useSyncStatus();
+  if (isOnline) return null;
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-off-outline" size={18} color="warning" />
+      <Text variant="caption" color="warning" style={styles.text}>
+        <Text variant="caption" weight="semibold" color="warning">
+          {t('common.offline.title')}
+        </Text>{' '}
+        {t('common.offline.message')}
+      </Text>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.warningContainer,
+  },
+  text: { flex: 1 },
+});

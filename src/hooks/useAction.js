@@ -1,0 +1,34 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useRef, useState } from 'react';
+
+import { useToast } from './useToast';
+
+/**
+ * Wraps an asynchronous user action as `{ runAction(input, { onSuccess, onError }), isRunning }`.
+ * A failure is shown in a toast unless `onError` is given.
+ *
+ * A double tap runs the action once: the second tap finds it running, or its screen already left.
+ */
+export function useAction(performAction) {
+  const navigation = use(NavigationContext);
+  const { showError } = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  const isLocked = useRef(false);
+
+  async function runAction(input, { onSuccess, onError = showError } = {}) {
+    if (isLocked.current || navigation?.isFocused() === false) return;
+    isLocked.current = true;
+    setIsRunning(true);
+    try {
+      const result = await performAction(input);
+      await onSuccess?.(result);
+    } catch (error) {
+      onError(error);
+    } finally {
+      isLocked.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { runAction, isRunning };
+}

@@ -1,0 +1,34 @@
+import { useSyncExternalStore } from 'react';
+
+import { useStore } from '@context/StoreContext';
+import { countUnsyncedRecords } from '@repositories/outbox';
+import { getSetting } from '@repositories/settings';
+
+import { useAction } from './useAction';
+import { useLocalQuery } from './useLocalQuery';
+import { useToast } from './useToast';
+
+/** @returns {import('@sync/syncEngine').SyncStatus} */
+export function useSyncStatus() {
+  const { subscribe, getStatus } = useStore().syncEngine;
+  return useSyncExternalStore(subscribe, getStatus);
+}
+
+export function useUnsyncedCounts() {
+  return useLocalQuery(['unsyncedCounts'], countUnsyncedRecords);
+}
+
+export function useLastSyncAt() {
+  return useLocalQuery(['lastSyncAt'], (store) => getSetting(store, 'lastSyncAt'));
+}
+
+/** Serves "Sync now" and pull to refresh. A failure is shown in a toast. */
+export function useManualSync() {
+  const { syncEngine } = useStore();
+  const { showError } = useToast();
+  const { runAction, isRunning } = useAction(async () => {
+    const { errorCode } = await syncEngine.syncNow();
+    if (errorCode) showError({ code: errorCode });
+  });
+  return { syncNow: () => runAction(), isRunning };
+}

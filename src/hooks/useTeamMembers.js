@@ -1,0 +1,7 @@
+import { listTeamMembers } from '@repositories/team';
+
+import { useLocalQuery } from './useLocalQuery';
+
+export function useTeamMembers() {
+  return useLocalQuery(['teamMembers'], listTeamMembers);
+}
