@@ -15,4 +15,6 @@ if (existingNames.length > 0 && !existingNames.includes('preview.css')) {
   process.exit(1);
 }
 
-runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory], { directory: __dirname });
+runExpo(['export', '--platform', 'web', '--no-minify', '--output-dir', outputDirectory], {
+  directory: __dirname,
+});
