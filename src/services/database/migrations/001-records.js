@@ -88,6 +88,10 @@ CREATE TABLE sales (
 ) STRICT;
 
 CREATE INDEX sales_by_client ON sales (clientId, createdAt);
+CREATE INDEX sales_by_date ON sales (coalesce(signedAt, createdAt), ownerId, clientId, proposalNo);
+CREATE INDEX sales_by_status_and_date
+  ON sales (status, coalesce(signedAt, createdAt), ownerId, clientId, proposalNo);
+CREATE INDEX sales_by_decision ON sales (ownerId, decidedAt) WHERE decidedAt IS NOT NULL;
 
 CREATE VIEW visible_sales AS
 SELECT * FROM sales WHERE clientId NOT IN (SELECT id FROM clients WHERE deleted = 1);
@@ -97,6 +101,11 @@ CREATE TABLE sale_documents (
   snapshot TEXT NOT NULL,
   signature TEXT NOT NULL
 ) STRICT;
+
+CREATE TABLE seen_decisions (
+  saleId TEXT PRIMARY KEY,
+  decidedAt TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE history_entries (
   id TEXT PRIMARY KEY,
