@@ -4,6 +4,8 @@ import { createFakeClock } from '../fakes/createFakeClock';
 import { createHeadlessServices } from '../fakes/createHeadlessServices';
 import { registerCleanup } from './cleanup';
 
+export const DATABASE_KEY = 'ab'.repeat(32);
+
 /** The overrides that point a phone's services at `server` and give them its date. */
 export function buildServiceOverrides(server) {
   return {
@@ -25,7 +27,7 @@ export async function openTestStore(server, options = {}) {
   const store = await openUserStore(services, {
     user,
     token: server.createToken(user),
-    databaseKey: 'ab'.repeat(32),
+    databaseKey: DATABASE_KEY,
     onAuthenticated: () => {},
     onUnauthorized: () => {},
     onUserChanged: () => {},
