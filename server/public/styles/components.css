@@ -110,6 +110,7 @@
 
   p {
     max-width: 440px;
+    text-wrap: balance;
   }
 
   .button {

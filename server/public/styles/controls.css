@@ -231,17 +231,24 @@ textarea {
     flex-basis: 320px;
   }
 
-  .field.compact,
-  .field:has([type='date']) {
+  .field.compact {
     flex-basis: 148px;
   }
 
+  .field:has([type='date']) {
+    flex: 0 0 148px;
+  }
+
   .field.grow {
-    flex: 1 1 160px;
+    flex: 1 0 180px;
   }
 
   .button {
     margin-top: 24px;
+  }
+
+  @media (width >= 1200px) {
+    flex-wrap: nowrap;
   }
 }
 

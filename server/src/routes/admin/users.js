@@ -3,9 +3,7 @@ import { Router } from 'express';
 import { translateFieldErrors } from '../../pages/fieldErrors.js';
 import { setFlash } from '../../pages/flash.js';
 import { readFields, readOption } from '../../pages/input.js';
-import { loadPage, sliceRange } from '../../pages/pagination.js';
 import { renderPage } from '../../pages/render.js';
-import { ACCOUNT_STATUSES } from '../../repositories/backOffice/accounts.js';
 import { countOwnedClients } from '../../repositories/backOffice/clients.js';
 import {
   createAccount,
@@ -17,40 +15,15 @@ import {
   updateAccount,
 } from '../../services/backOffice/accounts.js';
 import { reassignAllClients, resolveNewOwner } from '../../services/backOffice/reassignment.js';
-import { findSimilarTeam, getTeam } from '../../services/backOffice/teams.js';
-import { formatUserReference, searchUsers } from '../../services/backOffice/userSearch.js';
+import { getTeam } from '../../services/backOffice/teams.js';
+import { formatUserReference } from '../../services/backOffice/userSearch.js';
+import { renderUserList } from './userList.js';
 
 const PROFILE_FIELDS = ['name', 'email', 'role', 'teamName'];
 
 function redirectToAccount(response, account, text, tone) {
   setFlash(response, text, tone);
   response.redirect(303, `/admin/users/${account.id}`);
-}
-
-function renderList(database, { query }, response) {
-  const { t } = response.locals;
-  const values = {
-    ...readFields(query, ['query', 'team']),
-    role: readOption(query, 'role', ROLES),
-    status: readOption(query, 'status', ACCOUNT_STATUSES),
-    clients: readOption(query, 'clients', ['owned']),
-  };
-  const team = values.team ? findSimilarTeam(database, values.team) : null;
-  const teamError = values.team && !team && t('validation.team_not_found');
-  const filters = { ...values, teamId: team?.id, ownsClients: values.clients === 'owned' };
-  const matches = teamError ? [] : searchUsers(database, filters);
-  const loadRow = ({ id }) => ({
-    ...getAccount(database, id),
-    clientCount: countOwnedClients(database, id),
-  });
-  renderPage(response, 'users/list', {
-    title: t('navigation.users'),
-    roles: ROLES,
-    statuses: ACCOUNT_STATUSES,
-    values,
-    teamError,
-    page: loadPage(query, (range) => sliceRange(matches, range).map(loadRow)),
-  });
 }
 
 function renderInvitationForm(response, values, errors = {}) {
@@ -96,7 +69,7 @@ export function createUsersRouter(context) {
     next();
   });
 
-  router.get('/', (request, response) => renderList(database, request, response));
+  router.get('/', (request, response) => renderUserList(database, request, response));
 
   router.get('/invite', (_request, response) => {
     renderInvitationForm(response, { role: 'rep', mailLanguage: response.locals.language });
@@ -115,10 +88,14 @@ export function createUsersRouter(context) {
   router.get('/:userId', ({ account }, response) => renderAccount(database, account, response));
 
   router.post('/:userId', ({ account, user, body }, response) => {
+    const { t } = response.locals;
     const values = readFields(body, PROFILE_FIELDS);
     try {
       updateAccount(context, user, { ...values, id: account.id });
-      redirectToAccount(response, account, response.locals.t('user.saved'));
+      if (account.status === 'invited' && values.email !== account.email) {
+        return redirectToAccount(response, account, t('user.invitationRevoked'), 'warning');
+      }
+      redirectToAccount(response, account, t('user.saved'));
     } catch (error) {
       const errors = translateFieldErrors(response, error);
       renderAccount(database, account, response.status(error.status), { values, errors });

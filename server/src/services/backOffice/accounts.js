@@ -1,12 +1,4 @@
-import {
-  checkEmail,
-  checkOption,
-  checkOptional,
-  checkText,
-  collectErrors,
-  pickChangedFields,
-  ROLES,
-} from '@soleira/domain';
+import { collectErrors, pickChangedFields } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
 import {
   findAccount,
@@ -17,25 +9,12 @@ import {
 import { countOwnedClients } from '../../repositories/backOffice/clients.js';
 import { deleteUserPasswordTokens } from '../../repositories/passwordTokens.js';
 import { deleteUserSessions } from '../../repositories/sessions.js';
-import { findUserByEmail } from '../../repositories/users.js';
 import { recordAudit } from '../audit.js';
 import { sendInvitation } from '../passwordReset.js';
-import { createUser } from '../users.js';
+import { assertValidUser, createUser } from '../users.js';
 import { assertValid } from '../validation.js';
 import { requireFound } from './lookup.js';
 import { createTeam, findSimilarTeam } from './teams.js';
-
-function assertValidUser(database, { id, name, email, role, teamName }) {
-  const isEmailTaken = (findUserByEmail(database, email)?.id ?? id) !== id;
-  assertValid(
-    collectErrors({
-      name: checkText(name),
-      email: checkEmail(email) ?? (isEmailTaken && 'email_taken'),
-      role: checkOption(role, ROLES),
-      teamName: role === 'admin' ? checkOptional(teamName, checkText) : checkText(teamName),
-    }),
-  );
-}
 
 export function getAccount(database, userId) {
   return requireFound(findAccount(database, userId), `user ${userId}`);
