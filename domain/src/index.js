@@ -6,6 +6,7 @@ export * from './pricing.js';
 export * from './records.js';
 export * from './saleStatus.js';
 export * from './search.js';
+export * from './selection.js';
 export * from './simulation.js';
 export * from './snapshot.js';
 export * from './validation/index.js';

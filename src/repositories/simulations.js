@@ -1,22 +1,76 @@
-import { buildSimulation, validateSimulation } from '@soleira/domain';
+import { buildSimulation, quoteSelection, validateSimulation } from '@soleira/domain';
 
-import { getCatalog } from './catalog';
-import { getFamily } from './dependents';
+import { AppError } from '@services/errors';
+
 import { assertValid, createRecord } from './localWrites';
+import { getRecord, selectRecords } from './records';
+import { createDraftSale } from './sales';
+import { findCurrentSimulation, getPricingInputs } from './savedSimulations';
 import { runTransaction } from './transaction';
 
 /** Prices the selection on today's catalogue and ages, and stores it on the client. */
 export function createSimulation(store, { clientId, region, planIds, beneficiaryIds }) {
   return runTransaction(store, async (store) => {
-    const family = await getFamily(store, clientId);
-    const beneficiaries = family.beneficiaries.filter(({ id }) => beneficiaryIds.includes(id));
-    const values = buildSimulation({
-      catalog: await getCatalog(store),
-      region,
-      planIds,
-      beneficiaries,
-    });
+    const inputs = await getPricingInputs(store, clientId);
+    const beneficiaries = inputs.beneficiaries.filter(({ id }) => beneficiaryIds.includes(id));
+    const values = buildSimulation({ catalog: inputs.catalog, region, planIds, beneficiaries });
     assertValid(validateSimulation(values));
     return createRecord(store, 'simulation', { ...values, clientId });
+  });
+}
+
+function assertSameTotals(totals, expectedTotals) {
+  const [actualJson, expectedJson] = [totals, expectedTotals].map((totalsByPlanId) =>
+    JSON.stringify(Object.entries(totalsByPlanId).sort()),
+  );
+  if (actualJson !== expectedJson) {
+    throw new AppError('simulation_outdated', `totals are ${actualJson}, expected ${expectedJson}`);
+  }
+}
+
+/**
+ * Returns the client's current simulation of `selection`, and creates it if there is none.
+ *
+ * @param {object} [input.expectedTotals] The totals on screen. A sync or a birthday can change the
+ *   prices just before the tap, and a price that the rep has not seen is refused.
+ */
+export function saveSimulation(store, { clientId, selection, expectedTotals }) {
+  return runTransaction(store, async (store) => {
+    const inputs = await getPricingInputs(store, clientId);
+    const { totals, pricedSelection } = quoteSelection(selection, inputs);
+    if (expectedTotals) assertSameTotals(totals, expectedTotals);
+    if (pricedSelection.planIds.length === 0) {
+      const message = `planIds ${selection.planIds} have no price in region ${selection.region}`;
+      throw new AppError('plan_unavailable', message);
+    }
+    const simulation = await findCurrentSimulation(store, pricedSelection, inputs);
+    return simulation ?? createSimulation(store, { clientId, ...pricedSelection });
+  });
+}
+
+/** Saves a simulation's selection again at today's prices, without removed people and plans. */
+export async function rerunSimulation(store, simulationId) {
+  const simulation = await getRecord(store, 'simulation', simulationId);
+  return saveSimulation(store, { clientId: simulation.clientId, selection: simulation });
+}
+
+async function findUnsignedSale(store, { clientId, simulationId, planId, previousSaleId }) {
+  const clause = `WHERE clientId = ? AND simulationId = ? AND planId = ? AND +previousSaleId IS ?
+    AND +status IN ('draft', 'proposal')`;
+  const parameters = [clientId, simulationId, planId, previousSaleId];
+  const [sale = null] = await selectRecords(store, 'sale', clause, parameters);
+  return sale;
+}
+
+/**
+ * Saves the simulation and a draft for `planId` in one transaction. Proposing the same plan of the
+ * same simulation again returns the sale that is still unsigned.
+ */
+export function proposePlan(store, { planId, previousSaleId = null, ...simulationInput }) {
+  return runTransaction(store, async (store) => {
+    const { id: simulationId, clientId } = await saveSimulation(store, simulationInput);
+    const draftInput = { simulationId, planId, previousSaleId };
+    const sale = await findUnsignedSale(store, { clientId, ...draftInput });
+    return sale ?? createDraftSale(store, draftInput);
   });
 }

@@ -1,6 +1,7 @@
 import { getFirstName } from '../format.js';
 import { listBandChanges } from '../pricing.js';
 import { listPlanFeatures } from './descriptions.js';
+import { getMessages } from './messages/index.js';
 
 /**
  * @typedef {object} Comparison
@@ -25,8 +26,9 @@ function listComparedFeatures(plan, quotes, messages) {
   });
 }
 
-/** Derives the values that the PDF and the plain text of a comparison both show. */
-export function summarizeComparison({ quotes, pricingDate }, messages) {
+/** Derives the values that the screen, the PDF and the plain text of a comparison all show. */
+export function summarizeComparison({ quotes, pricingDate, language }) {
+  const messages = getMessages(language);
   const beneficiaries = quotes[0].lines.map(({ beneficiary }, index) => ({
     ...beneficiary,
     label: beneficiary.name

@@ -135,7 +135,7 @@ export function renderComparisonHtml(comparison) {
         { label: messages.region, value: regionName },
         { label: messages.rep, value: repName },
       ]),
-      renderTable(summarizeComparison(comparison, messages), messages),
+      renderTable(summarizeComparison(comparison), messages),
       html`<p class="note">${messages.comparisonNote}</p>`,
     ],
   });

@@ -19,7 +19,7 @@ function listPriceLines(quote, beneficiaries, messages) {
 export function formatComparisonText(comparison) {
   const { regionName, pricingDate, repName, language } = comparison;
   const messages = getMessages(language);
-  const { beneficiaries, quotes } = summarizeComparison(comparison, messages);
+  const { beneficiaries, quotes } = summarizeComparison(comparison);
   const paragraphs = [
     [
       messages.comparisonTitle,

@@ -1,3 +1,4 @@
+export { summarizeComparison } from './comparison.js';
 export { renderComparisonHtml } from './comparisonHtml.js';
 export { formatComparisonText } from './comparisonText.js';
 export { renderContractHtml } from './contract.js';
