@@ -14,7 +14,7 @@ import { recordStatusChange } from './historyEntries';
 import { assertUnsigned, assertValid, createRecord } from './localWrites';
 import { deleteOperations, enqueueOperation, listRecordOperations } from './outbox';
 import { findRecord, selectRecords, upsertRecords } from './records';
-import { saveSaleDocument } from './saleDocuments';
+import { findSaleDocument, saveSaleDocument } from './saleDocuments';
 import { revertToServerCopy, saveServerCopies } from './serverCopies';
 import { retryRecord } from './syncResolution';
 import { getCurrentInstant } from './time';
@@ -72,6 +72,17 @@ async function saveSignedSale(store, sale) {
   if (client && !client.deleted) await recordStatusChange(store, { ...sale, status: 'signed' });
 }
 
+/** A second signature by this user on the same contract could only become a duplicate sale. */
+async function assertFirstSignature(store, sale) {
+  assertUnsigned(sale.id, await listRecordOperations(store, sale.id));
+  const record = await findRecord(store, 'sale', sale.id);
+  if (record?.ownerId !== store.user.id) return;
+  const document = await findSaleDocument(store, record.contentHash);
+  if (document?.snapshot === sale.snapshot) {
+    throw new AppError('sale_read_only', `sale ${sale.id} is already ${record.status}`);
+  }
+}
+
 /**
  * Signs the proposal that was on screen. A pull that changes, cancels or removes the sale while the
  * holder is signing does not discard the signature: the server decides what becomes of it.
@@ -91,7 +102,7 @@ export async function signSale(store, { sale, signature }) {
   assertValid({ ...validateSnapshot(snapshot), ...validateSigning(signing) });
 
   await runTransaction(store, async (store) => {
-    assertUnsigned(sale.id, await listRecordOperations(store, sale.id));
+    await assertFirstSignature(store, sale);
     await saveSignedSale(store, { ...sale, ...summarizeSnapshot(snapshot), ...signing });
   });
 }

@@ -1,5 +1,5 @@
 import { checkConvergence } from './guarantees/convergence';
-import { checkDurability, observeStatusConflicts } from './guarantees/durability';
+import { checkDurability, observeRestore, observeStatusConflicts } from './guarantees/durability';
 import { checkReceipts, checkSignedSales } from './guarantees/idempotency';
 import { checkIsolation } from './guarantees/isolation';
 import { checkOverwrites, checkVersions } from './guarantees/lostUpdates';
@@ -36,6 +36,7 @@ function checkExchange(world, exchange) {
   checkVersions(world, exchange);
   checkReceipts(world, exchange);
   observeStatusConflicts(world, exchange);
+  observeRestore(world, exchange);
 }
 
 async function createWorld(server) {

@@ -31,6 +31,7 @@ const USER_ACTION_WEIGHTS = {
 const SYSTEM_ACTION_WEIGHTS = {
   decideSale: 1,
   restartPhone: 1,
+  replacePhone: 1,
   restartServer: 1,
   backUpServer: 2,
   restoreServer: 3,
@@ -60,8 +61,8 @@ const requestFault = fc.record(
 
 const step = fc.oneof(
   { weight: 52, arbitrary: userStep },
-  { weight: 11, arbitrary: systemStep },
-  { weight: 17, arbitrary: buildStepArbitrary(fc.constant('sync')) },
+  { weight: 12, arbitrary: systemStep },
+  { weight: 16, arbitrary: buildStepArbitrary(fc.constant('sync')) },
   {
     weight: 14,
     arbitrary: buildStepArbitrary(fc.constant('sync'), {

@@ -58,6 +58,19 @@ test('a sale signed while its draft is in flight is submitted', async () => {
   expect(await findRecord(store, 'sale', sale.id)).toMatchObject({ status: 'submitted' });
 });
 
+test.each([
+  ['queued', () => {}],
+  ['submitted', (store) => store.syncEngine.syncNow()],
+])("refuses a second signature when the user's first is %s", async (_state, syncSignature) => {
+  const { store, sale } = await arrangeSyncedSale();
+  await signProposal(store, sale);
+  await syncSignature(store);
+
+  const signing = signProposal(store, sale, OTHER_SIGNATURE);
+
+  await expect(signing).rejects.toMatchObject({ code: 'sale_read_only' });
+});
+
 test('a signature wins over a newer version of the proposal', async () => {
   const { server, sale } = await arrangeSigningConflict((store, { id }) =>
     updateSaleSchedule(store, { saleId: id, schedule: { paymentDay: 20 } }),

@@ -30,6 +30,17 @@ export function observeStatusConflicts({ ledger }, { phone, outcomes }) {
   }
 }
 
+/** After a restore, a new phone can resend only the old phone's contracts that it has downloaded. */
+export function observeRestore({ ledger }, { phone, response }) {
+  if (response.data.code !== 'server_restored') return;
+  const documents = phone.selectAll('SELECT signature FROM sale_documents');
+  const isRecoverable = (contract) =>
+    contract.phone !== phone ||
+    !contract.isFromOldPhone ||
+    documents.some(({ signature }) => signature === contract.signature);
+  ledger.contracts = ledger.contracts.filter(isRecoverable);
+}
+
 /** Holds once every phone has contacted the server since its last restore. */
 export function checkDurability({ server, ledger, phones }) {
   const outboxes = new Map(phones.map((phone) => [phone, phone.listOperations()]));

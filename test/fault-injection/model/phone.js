@@ -2,7 +2,9 @@ import { getDatabaseName, openUserStore } from '@services/userStore';
 
 import { createHeadlessServices } from '../../fakes/createHeadlessServices';
 import { createFaultySqlite } from '../../support/faultySqlite';
+import { createManualClock } from '../../support/manualClock';
 import { loadServerModule } from '../../support/serverModules';
+import { DATABASE_KEY } from '../../support/testPhone';
 import { createFaultyAdapter } from './network';
 
 const { createSession } = loadServerModule('server/src/services/sessions.js');
@@ -36,7 +38,6 @@ export async function openPhone(world, name) {
   const phone = {
     name,
     userId: user.id,
-    timeMs: server.context.clock.getNow().getTime(),
     faults: [],
     seenValues: new Set(),
     /** The sale on the signature pad, as it was when the pad opened. */
@@ -55,7 +56,7 @@ export async function openPhone(world, name) {
       phone.store = await openUserStore(services, {
         user,
         token,
-        databaseKey: 'ab'.repeat(32),
+        databaseKey: DATABASE_KEY,
         onAuthenticated: () => {},
         onUnauthorized: () => {},
         onUserChanged: () => {},
@@ -70,7 +71,7 @@ export async function openPhone(world, name) {
 
   const services = createHeadlessServices({
     config: { apiUrl: server.url },
-    clock: { getNow: () => new Date(phone.timeMs), setTimeout: () => {}, clearTimeout: () => {} },
+    clock: createManualClock(server.context.clock.getNow()),
     httpAdapter: createFaultyAdapter(world, phone),
     sqlite: createFaultySqlite(),
   });

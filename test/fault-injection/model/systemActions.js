@@ -1,7 +1,9 @@
 // Syncs, and the faults of phones and server.
 import assert from 'node:assert/strict';
 
-import { chooseRecord } from './ledger';
+import { getDatabaseName } from '@services/userStore';
+
+import { chooseRecord, forgetChanges } from './ledger';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_JUMPS_MS = [45 * DAY_MS, -45 * DAY_MS, DAY_MS, -DAY_MS, 600_000];
@@ -34,6 +36,20 @@ export async function terminateDuringSync({ phone, statementCount }) {
   await phone.restart();
 }
 
+/** A user with an empty outbox moves to a new phone, which has no operations to replay. */
+export async function replacePhone({ ledger, phone }) {
+  await sync({ phone, choice: 0 });
+  if (phone.listOperations().length > 0) return;
+  await phone.store.close();
+  await phone.store.services.sqlite.deleteDatabase(getDatabaseName(phone.userId));
+  phone.saleOnPad = null;
+  await phone.signIn();
+  await sync({ phone, choice: 0 });
+
+  forgetChanges(ledger, (change) => change.phone === phone);
+  for (const contract of ledger.contracts) contract.isFromOldPhone ||= contract.phone === phone;
+}
+
 export async function deliverDelayedRequests({ delayedRequests }) {
   for (const deliver of delayedRequests.splice(0)) await deliver();
 }
@@ -52,7 +68,7 @@ export async function decideSale({ phones, ledger, choice }) {
 }
 
 export function jumpClock({ phone, choice }) {
-  phone.timeMs += CLOCK_JUMPS_MS[choice % CLOCK_JUMPS_MS.length];
+  phone.store.services.clock.shiftDate(CLOCK_JUMPS_MS[choice % CLOCK_JUMPS_MS.length]);
 }
 
 export function expireToken({ server, phone }) {
