@@ -4,7 +4,8 @@ import {
   getSavedComparison,
 } from '@repositories/comparisons';
 import { listSavedSimulations } from '@repositories/savedSimulations';
-import { proposePlan, rerunSimulation, saveSimulation } from '@repositories/simulations';
+import { proposePlan } from '@repositories/simulationDrafts';
+import { rerunSimulation, saveSimulation } from '@repositories/simulations';
 
 import { useLocalQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';

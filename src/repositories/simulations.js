@@ -3,8 +3,7 @@ import { buildSimulation, quoteSelection, validateSimulation } from '@soleira/do
 import { AppError } from '@services/errors';
 
 import { assertValid, createRecord } from './localWrites';
-import { getRecord, selectRecords } from './records';
-import { createDraftSale } from './sales';
+import { getRecord } from './records';
 import { findCurrentSimulation, getPricingInputs } from './savedSimulations';
 import { runTransaction } from './transaction';
 
@@ -52,25 +51,4 @@ export function saveSimulation(store, { clientId, selection, expectedTotals }) {
 export async function rerunSimulation(store, simulationId) {
   const simulation = await getRecord(store, 'simulation', simulationId);
   return saveSimulation(store, { clientId: simulation.clientId, selection: simulation });
-}
-
-async function findUnsignedSale(store, { clientId, simulationId, planId, previousSaleId }) {
-  const clause = `WHERE clientId = ? AND simulationId = ? AND planId = ? AND +previousSaleId IS ?
-    AND +status IN ('draft', 'proposal')`;
-  const parameters = [clientId, simulationId, planId, previousSaleId];
-  const [sale = null] = await selectRecords(store, 'sale', clause, parameters);
-  return sale;
-}
-
-/**
- * Saves the simulation and a draft for `planId` in one transaction. Proposing the same plan of the
- * same simulation again returns the sale that is still unsigned.
- */
-export function proposePlan(store, { planId, previousSaleId = null, ...simulationInput }) {
-  return runTransaction(store, async (store) => {
-    const { id: simulationId, clientId } = await saveSimulation(store, simulationInput);
-    const draftInput = { simulationId, planId, previousSaleId };
-    const sale = await findUnsignedSale(store, { clientId, ...draftInput });
-    return sale ?? createDraftSale(store, draftInput);
-  });
 }
