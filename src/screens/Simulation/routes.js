@@ -1,1 +1,9 @@
-export const simulationRoutes = [];
+import { ComparisonScreen } from './ComparisonScreen';
+import { QuoteComparisonScreen } from './QuoteComparisonScreen';
+import { SimulationScreen } from './SimulationScreen';
+
+export const simulationRoutes = [
+  { name: 'Simulation', component: SimulationScreen },
+  { name: 'Comparison', component: ComparisonScreen },
+  { name: 'QuoteComparison', component: QuoteComparisonScreen },
+];

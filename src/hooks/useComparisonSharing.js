@@ -1,0 +1,30 @@
+import { formatComparisonText, renderComparisonHtml } from '@soleira/domain/documents';
+
+import { useStore } from '@context/StoreContext';
+import { getClientDirectory } from '@repositories/documentFiles';
+
+import { useAction } from './useAction';
+import { useTranslation } from './useTranslation';
+
+/** Returns `useAction`'s result, whose input is the format: 'pdf' or 'text'. */
+export function useComparisonSharing(comparison) {
+  const store = useStore();
+  const { t, language } = useTranslation();
+  const { files, printer, sharing } = store.services;
+  const content = { ...comparison, repName: store.user.name, language };
+
+  async function createPdf() {
+    const temporaryUri = await printer.createPdf(renderComparisonHtml(content));
+    // Stored documents belong to a client, so a quick quote's PDF stays in the print cache.
+    if (!comparison.clientId) return temporaryUri;
+    const directory = getClientDirectory(store, comparison.clientId);
+    const relativePath = `${directory}/${t('simulation.share.fileName')}.pdf`;
+    await files.moveFile(temporaryUri, relativePath);
+    return files.getUri(relativePath);
+  }
+
+  return useAction(async (format) => {
+    if (format === 'text') return sharing.shareText(formatComparisonText(content));
+    return sharing.shareFile(await createPdf(), { title: t('simulation.share.title') });
+  });
+}
