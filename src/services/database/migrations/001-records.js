@@ -90,7 +90,9 @@ CREATE TABLE sales (
 CREATE INDEX sales_by_client ON sales (clientId, createdAt);
 CREATE INDEX sales_by_date ON sales (coalesce(signedAt, createdAt), ownerId, clientId, proposalNo);
 CREATE INDEX sales_by_status_and_date
-  ON sales (status, coalesce(signedAt, createdAt), ownerId, clientId, proposalNo);
+  ON sales (status, coalesce(signedAt, createdAt), ownerId, clientId, proposalNo,
+    beneficiaryCount, monthlyTotalCents);
+CREATE INDEX proposals_by_update ON sales (status, updatedAt, clientId, id) WHERE status = 'proposal';
 CREATE INDEX sales_by_decision ON sales (ownerId, decidedAt) WHERE decidedAt IS NOT NULL;
 
 CREATE VIEW visible_sales AS
@@ -122,6 +124,37 @@ CREATE TABLE history_entries (
 ) STRICT;
 
 CREATE INDEX history_entries_by_client ON history_entries (clientId, at);
+CREATE INDEX history_entries_by_author ON history_entries (authorId, type, at, outcome);
+
+-- Each client's latest contact, so that listing open follow-ups does not scan completed ones.
+CREATE TABLE latest_contacts (
+  clientId TEXT PRIMARY KEY,
+  entryId TEXT NOT NULL,
+  authorId TEXT NOT NULL,
+  at TEXT NOT NULL,
+  followUpAt TEXT
+) STRICT, WITHOUT ROWID;
+
+CREATE INDEX open_follow_ups ON latest_contacts (followUpAt, authorId) WHERE followUpAt IS NOT NULL;
+
+CREATE TRIGGER after_contact_insert AFTER INSERT ON history_entries
+WHEN new.type IN ('visit', 'call', 'message')
+BEGIN
+  INSERT INTO latest_contacts VALUES (new.clientId, new.id, new.authorId, new.at, new.followUpAt)
+  ON CONFLICT DO UPDATE
+  SET entryId = new.id, authorId = new.authorId, at = new.at, followUpAt = new.followUpAt
+  WHERE new.at >= latest_contacts.at;
+END;
+
+CREATE TRIGGER after_contact_delete AFTER DELETE ON history_entries
+WHEN old.id = (SELECT entryId FROM latest_contacts WHERE clientId = old.clientId)
+BEGIN
+  DELETE FROM latest_contacts WHERE clientId = old.clientId;
+  INSERT INTO latest_contacts
+  SELECT clientId, id, authorId, at, followUpAt FROM history_entries
+  WHERE clientId = old.clientId AND type IN ('visit', 'call', 'message')
+  ORDER BY at DESC, rowid DESC LIMIT 1;
+END;
 
 CREATE TABLE form_drafts (
   key TEXT PRIMARY KEY,
