@@ -1,6 +1,7 @@
 export * from './constants.js';
 export * from './dates.js';
 export * from './entities.js';
+export * from './followUpTimes.js';
 export * from './format.js';
 export * from './pricing.js';
 export * from './records.js';

@@ -7,6 +7,7 @@ import {
   checkOptional,
   checkUuid,
   collectErrors,
+  isBlank,
 } from './fields.js';
 
 /** The `outcome` of a `status_change` entry is the sale's new status. */
@@ -21,5 +22,14 @@ export function validateHistoryEntry(values) {
     text: checkNote(values.text),
     followUpAt: checkOptional(values.followUpAt, checkInstant),
     at: checkInstant(values.at),
+  });
+}
+
+/** Adds the rules for a contact that is being logged at the instant `values.at`. */
+export function validateContactForm(values) {
+  return collectErrors({
+    outcome: isBlank(values.outcome) && isBlank(values.text) ? 'outcome_or_note_required' : null,
+    followUpAt: values.followUpAt && values.followUpAt <= values.at ? 'past_time' : null,
+    ...validateHistoryEntry(values),
   });
 }
