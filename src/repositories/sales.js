@@ -16,7 +16,8 @@ import { getCatalog } from './catalog';
 import { getFamily } from './dependents';
 import { recordStatusChange } from './historyEntries';
 import { assertValid, createRecord, updateRecord } from './localWrites';
-import { getRecord } from './records';
+import { getRecord, selectRecords } from './records';
+import { saveSimulation } from './simulations';
 import { getToday } from './time';
 import { runTransaction } from './transaction';
 
@@ -43,7 +44,8 @@ function updateEditableSale(store, saleId, values) {
 }
 
 /** Creates a draft for one plan of a simulation that is not outdated. */
-export function createDraftSale(store, { simulationId, planId, previousSaleId = null }) {
+export function createDraftSale(store, input) {
+  const { simulationId, planId, previousSaleId = null, paymentDay = DEFAULT_PAYMENT_DAY } = input;
   return runTransaction(store, async (store) => {
     const simulation = await getRecord(store, 'simulation', simulationId);
     const { clientId, region, beneficiaryIds } = simulation;
@@ -65,7 +67,7 @@ export function createDraftSale(store, { simulationId, planId, previousSaleId = 
       beneficiaryIds,
       monthlyTotalCents: quote.monthlyTotalCents,
       startDate: getFirstDayOfNextMonth(getToday(store)),
-      paymentDay: DEFAULT_PAYMENT_DAY,
+      paymentDay,
       status: 'draft',
       snapshot: null,
     });
@@ -74,8 +76,47 @@ export function createDraftSale(store, { simulationId, planId, previousSaleId = 
   });
 }
 
+/** Returns the newest sale that was started from `sale` and is not cancelled, or null. */
+export async function findReplacementSale(store, { id, clientId }) {
+  const [replacement = null] = await selectRecords(
+    store,
+    'sale',
+    "WHERE clientId = ? AND previousSaleId = ? AND status <> 'cancelled' ORDER BY createdAt DESC",
+    [clientId, id],
+  );
+  return replacement;
+}
+
+/** Returns the sale that replaces a rejected one. If there is none, drafts it at today's prices. */
+export function findOrCreateReplacementSale(store, rejectedSaleId) {
+  return runTransaction(store, async (store) => {
+    const sale = await getRecord(store, 'sale', rejectedSaleId);
+    if (sale.status !== 'rejected') {
+      throw new AppError('invalid_transition', `status must be rejected, received ${sale.status}`);
+    }
+    const replacement = await findReplacementSale(store, sale);
+    if (replacement) return replacement;
+
+    const { clientId, region, planId, beneficiaryIds, paymentDay } = sale;
+    const selection = { region, planIds: [planId], beneficiaryIds };
+    const { id: simulationId } = await saveSimulation(store, { clientId, selection });
+    return createDraftSale(store, { simulationId, planId, paymentDay, previousSaleId: sale.id });
+  });
+}
+
+export function assertStartDateNotPast(store, startDate) {
+  const today = getToday(store);
+  if (startDate < today) {
+    throw new AppError(
+      'start_date_past',
+      `startDate must be ${today} or later, received ${startDate}`,
+    );
+  }
+}
+
 /** @param {{ startDate?: string, paymentDay?: number }} input.schedule */
-export function updateSaleSchedule(store, { saleId, schedule }) {
+export async function updateSaleSchedule(store, { saleId, schedule }) {
+  if (schedule.startDate) assertStartDateNotPast(store, schedule.startDate);
   return updateEditableSale(store, saleId, schedule);
 }
 

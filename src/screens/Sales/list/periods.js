@@ -1,0 +1,19 @@
+import { addCalendarDays } from '@soleira/domain';
+
+function getMonthUntil(lastDate) {
+  return { firstDate: `${lastDate.slice(0, 7)}-01`, lastDate };
+}
+
+const DATE_RANGE_BY_PRESET = {
+  today: (today) => ({ firstDate: today, lastDate: today }),
+  last7Days: (today) => ({ firstDate: addCalendarDays(today, -6), lastDate: today }),
+  thisMonth: getMonthUntil,
+  lastMonth: (today) => getMonthUntil(addCalendarDays(getMonthUntil(today).firstDate, -1)),
+};
+
+export const PERIOD_PRESETS = Object.keys(DATE_RANGE_BY_PRESET);
+
+/** @param {string | object | null} period One of PERIOD_PRESETS, a date range, or null for any date. */
+export function resolveDateRange(period, today) {
+  return PERIOD_PRESETS.includes(period) ? DATE_RANGE_BY_PRESET[period](today) : period;
+}

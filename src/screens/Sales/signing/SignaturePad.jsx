@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { getFirstName } from '@soleira/domain';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { Button } from '@components/atoms/Button';
+import { IconButton } from '@components/atoms/IconButton';
+import { Text } from '@components/atoms/Text';
+import { useDateFormatters } from '@hooks/useDateFormatters';
+import { useLandscape } from '@hooks/useLandscape';
+import { useTranslation } from '@hooks/useTranslation';
+import { spacing } from '@themes/metrics';
+
+import { describeOffer } from '../saleDescriptions';
+import { SignatureCanvas } from './SignatureCanvas';
+import { useSignaturePad } from './useSignaturePad';
+
+// Larger text would leave too little height to sign in.
+const MAX_TEXT_SCALE = 1.2;
+
+export function SignaturePad({ sale, snapshot }) {
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormatters();
+  const navigation = useNavigation();
+  const isLandscape = useLandscape();
+  const { canvasRef, canvasKey, errorMessage, isSaving, addStroke, clearInk, submitSignature } =
+    useSignaturePad(sale);
+  return (
+    <SafeAreaView style={styles.pad}>
+      {isLandscape && <StatusBar hidden />}
+      <View style={styles.header}>
+        <IconButton
+          icon="close"
+          color="onSurface"
+          label={t('common.actions.close')}
+          disabled={isSaving}
+          onPress={navigation.goBack}
+        />
+        <View style={styles.fill}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            {t('sales.signature.prompt', { name: getFirstName(snapshot.holder.name) })}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {describeOffer({ t, formatDate }, snapshot)}
+          </Text>
+        </View>
+      </View>
+      <SignatureCanvas
+        key={canvasKey}
+        canvasRef={canvasRef}
+        isEnabled={!isSaving}
+        onStrokeEnd={addStroke}
+      />
+      <View style={styles.footer}>
+        <Button
+          variant="outlined"
+          icon="eraser"
+          label={t('sales.signature.clear')}
+          disabled={isSaving}
+          onPress={clearInk}
+        />
+        <Text
+          variant="caption"
+          weight={errorMessage ? 'semibold' : 'regular'}
+          color={errorMessage ? 'error' : 'onSurfaceVariant'}
+          style={styles.fill}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {errorMessage ?? t('sales.signature.consent')}
+        </Text>
+        <Button label={t('sales.signature.sign')} isLoading={isSaving} onPress={submitSignature} />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1 },
+});
