@@ -205,3 +205,52 @@
     height: 16px;
   }
 }
+
+.tabs {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 24px;
+  border-bottom: 1px solid light-dark(#d1d5db, #33383f);
+
+  a {
+    display: flex;
+    align-items: center;
+    gap: 8px;
+    min-height: 40px;
+    margin-bottom: -1px;
+    border-bottom: 2px solid transparent;
+    color: var(--on-surface-variant);
+    font-size: 0.875rem;
+    text-decoration: none;
+  }
+
+  a:hover {
+    color: var(--on-surface);
+  }
+
+  a[aria-current] {
+    border-color: currentColor;
+    color: var(--primary);
+  }
+}
+
+dialog {
+  width: 480px;
+  padding: 24px;
+  border: 1px solid var(--outline-variant);
+  border-radius: 16px;
+  background: var(--surface);
+  color: inherit;
+  text-align: left;
+  white-space: normal;
+  box-shadow: 0 24px 48px rgb(0 0 0 / 24%);
+
+  &::backdrop {
+    background: rgb(4 16 30 / 55%);
+  }
+
+  h2 {
+    margin-bottom: -8px;
+    font-size: 1.25rem;
+  }
+}

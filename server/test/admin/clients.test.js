@@ -111,6 +111,14 @@ test('reassigns a client to a rep of another team', async () => {
   assert.equal(getOwnerId(), users.otherRep.id);
 });
 
+test('refuses a fragment of a name as the new owner', async () => {
+  const { submitReassignment } = await openBackOfficeWithClient();
+
+  const page = await submitReassignment('Iago');
+
+  assert.equal(page.getFieldError('newOwner'), 'Nobody matches this name or e-mail.');
+});
+
 test('refuses an admin as the new owner', async () => {
   const { users, submitReassignment } = await openBackOfficeWithClient();
 

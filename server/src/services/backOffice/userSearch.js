@@ -12,8 +12,16 @@ export function formatUserReference({ name, email }) {
   return `${name} (${email})`;
 }
 
+/** "Ana" must not resolve to "Juliana", who would then receive someone else's clients. */
+function hasWholeWords(name, text) {
+  const nameWords = normalizeText(name).split(' ');
+  return normalizeText(text)
+    .split(' ')
+    .every((word) => nameWords.includes(word));
+}
+
 /**
- * Resolves a picker's text: a reference, an e-mail, or words that only one user matches.
+ * Resolves a picker's text: a reference, an e-mail, or words that only one user's name has.
  *
  * @returns {{ user?: object, errorCode?: string }} Empty for empty `text`.
  */
@@ -22,7 +30,9 @@ export function resolveUserReference(database, text, filters) {
   const user = findUserByEmail(database, text.match(/ \((\S+)\)$/)?.[1] ?? text);
   if (user) return { user };
 
-  const matches = searchUsers(database, { ...filters, query: text });
+  const matches = searchUsers(database, { ...filters, query: text }).filter(({ name }) =>
+    hasWholeWords(name, text),
+  );
   const exactMatches = matches.filter(({ name }) => normalizeText(name) === normalizeText(text));
   const candidates = exactMatches.length > 0 ? exactMatches : matches;
   if (candidates.length === 1) return { user: candidates[0] };
