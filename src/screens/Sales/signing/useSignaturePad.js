@@ -12,6 +12,7 @@ import { isSignature } from './signatureStrokes';
 
 function getFailureReason({ code, details }) {
   if (details?.fieldErrors?.signature === 'signature_too_large') return 'tooLarge';
+  if (code === 'sale_read_only') return 'alreadySigned';
   return code === 'signature_blank' ? 'notCaptured' : 'notSaved';
 }
 
