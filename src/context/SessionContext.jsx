@@ -22,7 +22,14 @@ export function useSessionController() {
   return use(SessionContext);
 }
 
+/** @returns {import('@services/auth/sessionLifecycle').SessionState} */
 export function useSession() {
   const { subscribe, getState } = useSessionController();
+  return useSyncExternalStore(subscribe, getState);
+}
+
+/** Returns the signed-in user's biometrics setting and failed unlock attempts. */
+export function useUnlockState() {
+  const { subscribe, getState } = useSession().unlockGuard;
   return useSyncExternalStore(subscribe, getState);
 }

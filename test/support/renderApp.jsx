@@ -3,9 +3,9 @@ import { act, configure, renderAsync, screen, waitFor } from '@testing-library/r
 import App from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { registerCleanup } from './cleanup';
-import { fillField, pressButton } from './interactions';
+import { createPin, enterPin, PIN, submitCredentials, waitUntilUnlocked } from './flows/session';
 import { buildServiceOverrides } from './testPhone';
-import { PASSWORD, startTestServer } from './testServer';
+import { startTestServer } from './testServer';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -21,19 +21,46 @@ export async function renderApp(services) {
   return app;
 }
 
+/** Signs in, and creates the PIN if the user has none on this phone. */
 export async function signIn(user) {
-  await fillField('E-mail', user.email);
-  await fillField('Password', PASSWORD);
-  await pressButton('Sign in');
-  await screen.findByRole('tab', { name: 'Home' });
+  await submitCredentials(user);
+  await screen.findByTestId(/^(keypad|signed-in-app)$/);
+  if (screen.queryByTestId('keypad')) await createPin();
+  await waitUntilUnlocked();
+}
+
+export async function unlock(pin = PIN) {
+  await enterPin(pin);
+  await waitUntilUnlocked();
+}
+
+export async function terminateApp(services) {
+  await screen.unmountAsync();
+  services.clock.clearAllTimers();
+}
+
+/** Terminates the app and starts it again, which leaves a signed-in user at the lock screen. */
+export async function coldStartApp(services) {
+  await terminateApp(services);
+  await renderApp(services);
+}
+
+export async function restartApp(services) {
+  await coldStartApp(services);
+  await unlock();
+}
+
+export async function renderSignedOutApp(options = {}) {
+  const server = options.server ?? (await startTestServer());
+  const services = createFakeServices({ ...buildServiceOverrides(server), ...options.services });
+  await renderApp(services);
+  return { server, services };
 }
 
 /** Mounts the app against the real server, signs in, and waits for the first sync. */
 export async function renderSignedInApp(options = {}) {
-  const server = options.server ?? (await startTestServer());
-  const services = createFakeServices({ ...buildServiceOverrides(server), ...options.services });
+  const { server, services } = await renderSignedOutApp(options);
   const user = options.user ?? server.users.rep;
-  await renderApp(services);
   await signIn(user);
 
   const selectRows = (sql) =>

@@ -1,31 +1,76 @@
-import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@components/atoms/Button';
+import { BrandMark } from '@components/atoms/BrandMark';
+import { Text } from '@components/atoms/Text';
+import { Notice } from '@components/molecules/Notice';
 import { ScrollContent } from '@components/molecules/ScrollContent';
-import { TextField } from '@components/molecules/TextField';
-import { useSessionController } from '@context/SessionContext';
-import { useAction } from '@hooks/useAction';
+import { useSession } from '@context/SessionContext';
+import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
+import { radius, spacing } from '@themes/metrics';
 
-export function SignInScreen() {
+import { COMPACT_HEIGHT } from './layout';
+import { SignInForm } from './SignInForm';
+import { SignOutNotice } from './SignOutNotice';
+
+export function SignInScreen({ navigation }) {
+  const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const { runAction, isRunning } = useAction(useSessionController().signIn);
+  const { notice } = useSession();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
   return (
-    <ScrollContent>
-      <TextField label={t('common.fields.email')} value={email} onChangeText={setEmail} />
-      <TextField
-        label={t('auth.password')}
-        secureTextEntry
-        value={password}
-        onChangeText={setPassword}
-      />
-      <Button
-        label={t('auth.signIn')}
-        isLoading={isRunning}
-        onPress={() => runAction({ email, password })}
-      />
-    </ScrollContent>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollContent bounces={false} contentStyle={styles.content}>
+        <View style={[styles.brand, isCompact && styles.compactBrand]}>
+          <BrandMark size={isCompact ? 56 : 68} />
+          <View style={styles.brandTexts}>
+            <Text variant="display" color="onAppBar">
+              Soleira
+            </Text>
+            <Text color="onAppBarVariant">{t('auth.tagline')}</Text>
+          </View>
+        </View>
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <Text role="heading" variant="headline">
+            {t('auth.signIn')}
+          </Text>
+          {notice && <SignOutNotice notice={notice} />}
+          <SignInForm
+            initialEmail={notice?.email}
+            onForgotPassword={(email) => navigation.navigate('PasswordReset', { email })}
+          />
+          {!notice && (
+            <View style={styles.footer}>
+              <Notice message={t('auth.offlineHint')} />
+            </View>
+          )}
+        </View>
+      </ScrollContent>
+    </View>
   );
 }
+
+const createStyles = ({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.appBar },
+  content: { padding: 0, paddingBottom: 0, gap: 0 },
+  brand: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.lg,
+    padding: spacing.xl,
+    paddingBottom: spacing.xxl,
+  },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+  brandTexts: { flexShrink: 1, gap: spacing.xs },
+  sheet: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  footer: { marginTop: 'auto' },
+});

@@ -1,1 +1,3 @@
-export const settingsRoutes = [];
+import { ChangePinScreen } from './ChangePinScreen';
+
+export const settingsRoutes = [{ name: 'ChangePin', component: ChangePinScreen }];

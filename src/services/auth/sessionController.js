@@ -1,55 +1,87 @@
-import { requestSession } from '../api/accountApi';
-import { createObservableState } from '../observable';
-import { openUserStore } from '../userStore';
+import { requestPasswordReset } from '../api/accountApi';
+import { authenticateAccount } from './account';
+import { createSessionLifecycle } from './sessionLifecycle';
 
-const SESSION_KEY = 'session';
-const SIGNED_OUT = { status: 'signedOut', user: null, store: null };
-
-/** Owns the stored session and the signed-in user's store. */
+/** The session's interface for screens. It runs user actions and session events one at a time. */
 export function createSessionController(services) {
-  const { secureStore, crypto } = services;
-  const state = createObservableState({ ...SIGNED_OUT, status: 'restoring' });
+  const lifecycle = createSessionLifecycle(services);
+  const { state } = lifecycle;
+  let lastTask = Promise.resolve();
 
-  async function getDatabaseKey(userId) {
-    const storageKey = `database-key.${userId}`;
-    const databaseKey = (await secureStore.getItem(storageKey)) ?? crypto.createRandomHex(32);
-    await secureStore.setItem(storageKey, databaseKey);
-    return databaseKey;
+  function enqueueTask(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
   }
 
-  async function endSession() {
-    const { store } = state.getState();
-    state.updateState(SIGNED_OUT);
-    await secureStore.deleteItem(SESSION_KEY);
-    await store?.close();
+  /** Drops `task` if `session` has ended by its turn. */
+  function enqueueSessionTask(task, session = lifecycle.getSession()) {
+    return enqueueTask(() =>
+      session && session === lifecycle.getSession() ? task(session) : null,
+    );
   }
 
-  async function openSession({ token, user }) {
-    const store = await openUserStore(services, {
-      user,
-      token,
-      databaseKey: await getDatabaseKey(user.id),
-      onAuthenticated: () => {},
-      onUnauthorized: endSession,
-      onUserChanged: (currentUser) => state.updateState({ user: currentUser }),
+  function openAndStartSession(openSession) {
+    return enqueueTask(async () => {
+      await openSession();
+      const session = lifecycle.getSession();
+      session?.start({
+        onEnded: (reason) => enqueueSessionTask(() => lifecycle.requireSignIn(reason), session),
+        onLockTimeout: () => enqueueSessionTask(lifecycle.lockSession, session),
+        onUserChanged: (user) => state.updateState({ user }),
+      });
     });
-    state.updateState({ status: 'signedIn', user, store });
-    store.syncEngine.start();
+  }
+
+  /** @returns {Promise<boolean>} Whether `checkAttempt(unlockGuard)` accepted the attempt. */
+  function attemptUnlock(checkAttempt) {
+    return enqueueSessionTask(async ({ unlockGuard }) => {
+      const isAccepted = await checkAttempt(unlockGuard);
+      if (isAccepted) lifecycle.unlockSession();
+      else if (unlockGuard.isExhausted()) await lifecycle.deleteAfterLastFailure();
+      return isAccepted;
+    });
+  }
+
+  function setBiometricsEnabled(isEnabled) {
+    return enqueueSessionTask(({ unlockGuard }) => unlockGuard.setBiometricsEnabled(isEnabled));
   }
 
   return {
     getState: state.getState,
     subscribe: state.subscribe,
-    async restoreSession() {
-      const session = JSON.parse(await secureStore.getItem(SESSION_KEY));
-      if (session) await openSession(session);
-      else state.updateState(SIGNED_OUT);
+    restoreSession: () => openAndStartSession(lifecycle.restoreSession),
+    returnToSignIn: () => enqueueTask(() => lifecycle.requireSignIn()),
+    close: () => enqueueTask(lifecycle.closeSession),
+
+    async signIn(credentials, { resetsPin = false } = {}) {
+      const account = await authenticateAccount(services, credentials);
+      await openAndStartSession(() => lifecycle.beginSession(account, { resetsPin }));
     },
-    async signIn(credentials) {
-      const session = await requestSession(services, credentials);
-      await secureStore.setItem(SESSION_KEY, JSON.stringify(session));
-      await openSession(session);
+    signOut: (confirmedLossCount) =>
+      enqueueSessionTask(() => lifecycle.signOut(confirmedLossCount)),
+    requestPasswordReset: (request) => requestPasswordReset(services, request),
+
+    savePin: (pin) => enqueueSessionTask(({ unlockGuard }) => unlockGuard.savePin(pin)),
+    finishPinSetup: () =>
+      enqueueSessionTask(() => {
+        if (state.getState().status === 'pinSetup') lifecycle.unlockSession();
+      }),
+    unlockWithPin: (pin) => attemptUnlock((unlockGuard) => unlockGuard.verifyPin(pin)),
+
+    async unlockWithBiometrics(prompt) {
+      const result = await services.biometrics.authenticate(prompt);
+      if (result === 'cancelled') return;
+      await attemptUnlock((unlockGuard) =>
+        unlockGuard.recordBiometricAttempt(result === 'success'),
+      );
     },
-    close: () => state.getState().store?.close(),
+    /** @returns {Promise<'success' | 'failed' | 'cancelled'>} A failure here uses no attempt. */
+    async enableBiometrics(prompt) {
+      const result = await services.biometrics.authenticate(prompt);
+      if (result === 'success') await setBiometricsEnabled(true);
+      return result;
+    },
+    disableBiometrics: () => setBiometricsEnabled(false),
   };
 }
