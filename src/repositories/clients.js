@@ -16,6 +16,14 @@ export async function findClientByTaxId(store, taxId) {
   return client;
 }
 
+/** Returns the user's most recently registered client, or null. */
+export async function findPreviousClient(store) {
+  const clause = `WHERE id = (
+    SELECT id FROM (SELECT id, max(createdAt) FROM clients WHERE ownerId = ? AND +deleted = 0))`;
+  const [client = null] = await selectRecords(store, 'client', clause, [store.user.id]);
+  return client;
+}
+
 async function assertUnusedTaxId(store, taxId) {
   const client = await findClientByTaxId(store, taxId);
   if (client) {

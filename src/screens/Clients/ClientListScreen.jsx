@@ -1,7 +1,114 @@
-import { AppBar } from '@components/molecules/AppBar';
+import { formatInteger } from '@soleira/domain';
+import { useEffect, useRef } from 'react';
+
+import { Button } from '@components/atoms/Button';
+import { Text } from '@components/atoms/Text';
+import { AppBar, AppBarAccessory } from '@components/molecules/AppBar';
+import { EmptyState } from '@components/molecules/EmptyState';
+import { SearchField } from '@components/molecules/SearchField';
+import { ClientCard } from '@components/organisms/ClientCard';
+import { OfflineBanner } from '@components/organisms/OfflineBanner';
+import { PagedList } from '@components/organisms/PagedList';
+import { useClientCities, useClientCount, useClientSearch } from '@hooks/useClientSearch';
+import { useTeamMembers } from '@hooks/useTeamMembers';
 import { useTranslation } from '@hooks/useTranslation';
 
-export function ClientListScreen() {
+import { ClientFilters } from './list/ClientFilters';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './list/FloatingButton';
+import { useClientFilters } from './list/useClientFilters';
+
+function ClientCount({ filters }) {
+  const { t, language } = useTranslation();
+  const { data: count } = useClientCount(filters);
+  if (!count) return null;
+  return (
+    <AppBarAccessory>
+      <Text variant="caption" color="onAppBarVariant">
+        {t('clients.list.count', { count, formattedCount: formatInteger(count, language) })}
+      </Text>
+    </AppBarAccessory>
+  );
+}
+
+export function ClientListScreen({ navigation, route }) {
   const { t } = useTranslation();
-  return <AppBar isTopLevel title={t('common.tabs.clients')} />;
+  const listRef = useRef(null);
+  const { searchText, cityKey, ownerId, updateFilters, clearFilters } = useClientFilters(
+    route.params,
+  );
+  const { data: cities = [] } = useClientCities();
+  const { data: members = [] } = useTeamMembers();
+  const selectedCity = cities.find((city) => city.key === cityKey);
+  const filters = { searchText, citySpellings: selectedCity?.spellings, ownerId };
+  const query = useClientSearch(filters);
+  const isFiltered = Boolean(searchText || selectedCity || ownerId);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText, cityKey, ownerId]);
+
+  const newClientProps = {
+    icon: 'plus',
+    label: t('common.actions.newClient'),
+    onPress: () => navigation.navigate('ClientForm'),
+  };
+
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('clients.list.noResultsTitle')}
+      message={t('clients.list.noResultsMessage')}
+    >
+      <Button variant="outlined" label={t('common.actions.clearFilters')} onPress={clearFilters} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="account-plus-outline"
+      title={t('clients.list.emptyTitle')}
+      message={t('clients.list.emptyMessage')}
+    >
+      <Button {...newClientProps} />
+    </EmptyState>
+  );
+
+  return (
+    <>
+      <AppBar
+        isTopLevel
+        title={t('common.tabs.clients')}
+        actions={<ClientCount filters={filters} />}
+      >
+        <SearchField
+          placeholder={t('clients.list.search')}
+          value={searchText}
+          onChangeText={(text) => updateFilters({ searchText: text })}
+        />
+      </AppBar>
+      <OfflineBanner />
+      <PagedList
+        ref={listRef}
+        query={query}
+        header={
+          cities.length > 0 && (
+            <ClientFilters
+              cities={cities}
+              cityKey={selectedCity?.key ?? null}
+              ownerId={ownerId}
+              onChange={updateFilters}
+            />
+          )
+        }
+        renderRow={(client) => (
+          <ClientCard
+            client={client}
+            ownerName={members.find((member) => member.id === client.ownerId)?.name}
+            onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+          />
+        )}
+        emptyState={emptyState}
+        bottomClearance={FLOATING_BUTTON_CLEARANCE}
+      />
+      {(isFiltered || query.data?.length > 0) && <FloatingButton {...newClientProps} />}
+    </>
+  );
 }

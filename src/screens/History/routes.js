@@ -1,1 +1,3 @@
-export const historyRoutes = [];
+import { LogContactScreen } from './LogContactScreen';
+
+export const historyRoutes = [{ name: 'LogContact', component: LogContactScreen }];
