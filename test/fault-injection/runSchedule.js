@@ -22,13 +22,20 @@ const INITIAL_STEPS = [
   ...PHONE_NAMES.map((phone) => ({ action: 'sync', phone })),
 ];
 
+/** The sync engine treats whatever is thrown during a request as a network error. */
+function throwCollectedError({ errors }) {
+  if (errors.length > 0) throw errors[0];
+}
+
 async function runStep(world, { action, phone: phoneName, choice = 0, ...parameters }) {
   const phone = world.phones.find(({ name }) => name === phoneName);
-  await ACTIONS[action]({ ...world, phone, choice, ...parameters });
+  try {
+    await ACTIONS[action]({ ...world, phone, choice, ...parameters });
+  } finally {
+    throwCollectedError(world);
+  }
   observeProposalNumbers(world.ledger, phone);
   checkOverwrites(world);
-  // The sync engine catches whatever is thrown during a request, so those errors are collected.
-  if (world.errors.length > 0) throw world.errors[0];
 }
 
 function checkExchange(world, exchange) {

@@ -5,7 +5,7 @@ import { NETWORK_FAULTS } from './model/network';
 import { PHONE_NAMES } from './model/phone';
 
 const USER_ACTION_WEIGHTS = {
-  addClient: 2,
+  addClient: 3,
   editClient: 8,
   deleteClient: 1,
   addDependent: 2,
@@ -64,14 +64,14 @@ const step = fc.oneof(
   { weight: 12, arbitrary: systemStep },
   { weight: 16, arbitrary: buildStepArbitrary(fc.constant('sync')) },
   {
-    weight: 14,
+    weight: 12,
     arbitrary: buildStepArbitrary(fc.constant('sync'), {
       faults: fc.array(requestFault, { minLength: 1, maxLength: 3 }),
     }),
   },
-  { weight: 1, arbitrary: buildStepArbitrary(fc.constant('syncDuringOutage')) },
+  { weight: 4, arbitrary: buildStepArbitrary(fc.constant('syncDuringOutage')) },
   {
-    weight: 5,
+    weight: 4,
     arbitrary: buildStepArbitrary(fc.constant('terminateDuringSync'), {
       statementCount: fc.integer({ min: 8, max: 70 }),
     }),

@@ -13,9 +13,16 @@ function listProblems(phone) {
   );
 }
 
-function chooseProblem({ phone, choice }) {
-  const problems = listProblems(phone);
-  return problems[choice % problems.length];
+/** Returns an action that calls `resolveProblem` with one item of any phone's Sync center. */
+function createAction(resolveProblem) {
+  return async ({ ledger, phones, choice }) => {
+    const items = phones.flatMap((phone) =>
+      listProblems(phone).map((problem) => ({ phone, problem })),
+    );
+    if (items.length === 0) return;
+    const { phone, problem } = items[choice % items.length];
+    await resolveProblem({ ledger, phone }, problem);
+  };
 }
 
 async function resendChange({ ledger, phone }, { entityId, kind, state }) {
@@ -43,16 +50,10 @@ async function discardChange({ ledger, phone }, { entityId }) {
 }
 
 /** "Keep mine", "Retry" or "Submit as a new sale", whichever the item offers. */
-export async function keepMine(step) {
-  const problem = chooseProblem(step);
-  if (problem) await resendChange(step, problem);
-}
+export const keepMine = createAction(resendChange);
 
 /** "Discard" or "Take server". It is tried on signed sales too, and the app must refuse. */
-export async function discard(step) {
-  const problem = chooseProblem(step);
-  if (problem) await discardChange(step, problem);
-}
+export const discard = createAction(discardChange);
 
 /** Resends everything except unsigned changes that the real server has refused. */
 export async function resolveAll(step) {

@@ -7,6 +7,7 @@ import { chooseRecord, forgetChanges } from './ledger';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_JUMPS_MS = [45 * DAY_MS, -45 * DAY_MS, DAY_MS, -DAY_MS, 600_000];
+const OUTAGE_FAULTS = ['lostResponse', 'lostRequest', 'refusal'];
 
 /** `faults[index]` applies to the cycle's request at that index. The user signs in after a 401. */
 export async function sync({ phone, choice, faults = [] }) {
@@ -26,7 +27,7 @@ export async function sync({ phone, choice, faults = [] }) {
 
 /** Enough attempts for the first operations to be marked failed. */
 export async function syncDuringOutage({ phone, choice }) {
-  const faults = Array(10).fill({ name: choice < 30 ? 'lostResponse' : 'lostRequest' });
+  const faults = Array(10).fill({ name: OUTAGE_FAULTS[choice % OUTAGE_FAULTS.length] });
   for (let attempt = 0; attempt < 5; attempt += 1) await sync({ phone, choice: 0, faults });
 }
 
