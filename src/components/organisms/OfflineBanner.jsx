@@ -7,8 +7,8 @@ import { useSyncStatus } from '@hooks/useSync';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
-/** A strip below the AppBar while the phone has no connection. */
-export function OfflineBanner() {
+/** A strip below the AppBar while the phone has no connection. `children` sit at its right. */
+export function OfflineBanner({ children }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { isOnline } = useSyncStatus();
@@ -22,6 +22,7 @@ export function OfflineBanner() {
         </Text>{' '}
         {t('common.offline.message')}
       </Text>
+      {children}
     </View>
   );
 }
