@@ -36,6 +36,14 @@ const WORK_BY_ACCOUNT = {
   otherRep: { idleDays: 1, visits: 'submitted approved approved draft approved' },
 };
 
+/** Counts `daysAgo` back from the last 17:00 in São Paulo, in working days of eight hours. */
+function calculateVisitTimeMs(nowMs, daysAgo) {
+  const closingOffsetMs = 20 * HOUR_MS;
+  const lastClosingDay = Math.floor((nowMs - HOUR_MS - closingOffsetMs) / DAY_MS);
+  const closingTimeMs = (lastClosingDay - Math.floor(daysAgo)) * DAY_MS + closingOffsetMs;
+  return closingTimeMs - (daysAgo % 1) * 8 * HOUR_MS;
+}
+
 function createSeedClock(timeMs) {
   return {
     getNow: () => new Date(timeMs),
@@ -58,13 +66,13 @@ function seedVisit(context, { user, family, visit, nowMs }) {
   context.clock.advance(HOUR_MS / 6);
 }
 
-/** Fills an empty database with accounts, a catalogue and about a month of work, ending today. */
+/** Fills an empty database with accounts, a catalogue and about a month of recent work. */
 export async function seedDatabase(context) {
   const passwordHash = await hashPassword(DEV_PASSWORD);
   const nowMs = context.clock.getNow().getTime();
   const getContextAt = (daysAgo) => ({
     ...context,
-    clock: createSeedClock(nowMs - HOUR_MS - daysAgo * DAY_MS),
+    clock: createSeedClock(calculateVisitTimeMs(nowMs, daysAgo)),
   });
 
   runInTransaction(context.database, () => {

@@ -90,7 +90,7 @@ export function seedSale(context, { user, reviewer, catalog, family, status }) {
   applyOperation(context, user, buildSigningOperation({ sale, snapshot, signedAt }));
   if (status === 'submitted') return;
 
-  clock.advance(180 * MINUTE_MS);
+  clock.advance(25 * MINUTE_MS);
   decideSale(context, reviewer, {
     saleId: sale.id,
     decision: DECISION_BY_STATUS[status],
