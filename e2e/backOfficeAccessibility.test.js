@@ -1,0 +1,24 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { visitBackOfficePages } from './support/backOfficePages.js';
+import { expect, test } from './support/fixtures.js';
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds nothing serious in the ${colorScheme} back office`, async ({ page, server }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    const findings = [];
+
+    await visitBackOfficePages(page, server, async (name) => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const seriousViolations = violations.filter(({ impact }) =>
+        ['serious', 'critical'].includes(impact),
+      );
+      findings.push(
+        ...seriousViolations.map(({ id, nodes }) => `${name}: ${id} at ${nodes[0].target}`),
+      );
+    });
+
+    expect(findings).toEqual([]);
+  });
+}
