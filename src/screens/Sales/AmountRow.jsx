@@ -6,10 +6,11 @@ import { spacing } from '@themes/metrics';
 
 /** A label and an amount on one line. `textProps` style both texts. */
 export function AmountRow({ label, cents, ...textProps }) {
+  const amount = formatMoney(cents);
   return (
-    <View accessible style={styles.row}>
+    <View accessible aria-label={`${label}: ${amount}`} style={styles.row}>
       <Text {...textProps}>{label}</Text>
-      <Text {...textProps}>{formatMoney(cents)}</Text>
+      <Text {...textProps}>{amount}</Text>
     </View>
   );
 }
