@@ -1,9 +1,12 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { useReminderSchedule } from '@hooks/useReminders';
 import { clientRoutes } from '@screens/Clients/routes';
 import { historyRoutes } from '@screens/History/routes';
+import { homeRoutes } from '@screens/Home/routes';
 import { saleRoutes } from '@screens/Sales/routes';
 import { settingsRoutes } from '@screens/Settings/routes';
 import { simulationRoutes } from '@screens/Simulation/routes';
@@ -11,10 +14,12 @@ import { syncRoutes } from '@screens/Sync/routes';
 import { teamRoutes } from '@screens/Team/routes';
 
 import { TabNavigator } from './TabNavigator';
+import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator();
 
 const ROUTES = [
+  ...homeRoutes,
   ...clientRoutes,
   ...historyRoutes,
   ...simulationRoutes,
@@ -25,8 +30,16 @@ const ROUTES = [
 ];
 
 export function SignedInNavigator() {
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useReminderSchedule();
+  useReminderNavigation(navigationRef, isReady);
   return (
-    <NavigationContainer theme={useTheme().navigation}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useTheme().navigation}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {ROUTES.map((route) => (

@@ -1,1 +1,3 @@
-export const syncRoutes = [];
+import { SyncCenterScreen } from './SyncCenterScreen';
+
+export const syncRoutes = [{ name: 'SyncCenter', component: SyncCenterScreen }];

@@ -1,0 +1,109 @@
+import { toCalendarDate } from '@soleira/domain';
+import { ActivityIndicator, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { Icon } from '@components/atoms/Icon';
+import { ProportionBar } from '@components/atoms/ProportionBar';
+import { Text } from '@components/atoms/Text';
+import { useDateFormatters } from '@hooks/useDateFormatters';
+import { useStyles } from '@hooks/useStyles';
+import { useLastSyncAt, useSyncStatus, useUnsyncedCounts } from '@hooks/useSync';
+import { useToday } from '@hooks/useToday';
+import { useTranslation } from '@hooks/useTranslation';
+import { spacing } from '@themes/metrics';
+
+import { OfflineBanner } from './OfflineBanner';
+
+function LastSyncTime({ color }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const { formatTime, formatDate } = useDateFormatters();
+  const today = useToday();
+  const { data: lastSyncAt, isSuccess } = useLastSyncAt();
+
+  function formatLastSync() {
+    const isToday = toCalendarDate(new Date(lastSyncAt)) === today;
+    const time = formatTime(lastSyncAt);
+    return t('sync.status.lastSync', {
+      time: isToday ? time : `${formatDate(lastSyncAt, 'short')}, ${time}`,
+    });
+  }
+
+  if (!isSuccess) return null;
+  return (
+    <Text variant="caption" color={color} align="right" style={styles.lastSync}>
+      {lastSyncAt ? formatLastSync() : t('sync.status.neverSynced')}
+    </Text>
+  );
+}
+
+/** A pull does not know its total, so it shows only a running count. */
+function SyncProgress({ phase, completedCount = 0, totalCount }) {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const pendingCount = useUnsyncedCounts().data?.pendingCount ?? 0;
+  const expectedCount = phase === 'push' ? completedCount + pendingCount : totalCount;
+  return (
+    <>
+      <ActivityIndicator aria-hidden size={18} color={colors.primary} />
+      <Text variant="caption" color="primary" style={styles.message}>
+        {completedCount > 0
+          ? t(`sync.progress.${phase}`, { completedCount, totalCount: expectedCount })
+          : t('sync.status.syncing')}
+      </Text>
+      {completedCount > 0 && expectedCount > 0 && (
+        <ProportionBar fraction={completedCount / expectedCount} style={styles.progressBar} />
+      )}
+    </>
+  );
+}
+
+function SyncResult({ hasFailed }) {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const color = hasFailed ? 'error' : 'success';
+  return (
+    <>
+      <Icon name={hasFailed ? 'cloud-alert-outline' : 'cloud-outline'} size={18} color={color} />
+      <Text variant="caption" weight="semibold" color={color} style={styles.message}>
+        {hasFailed ? t('sync.status.failed') : t('sync.status.online')}
+      </Text>
+    </>
+  );
+}
+
+/** A strip below the header with the connection or sync state, and the time of the last sync. */
+export function SyncStatusBanner() {
+  const styles = useStyles(createStyles);
+  const { isOnline, isSyncing, progress, errorCode } = useSyncStatus();
+  if (!isOnline && !isSyncing) {
+    return (
+      <OfflineBanner>
+        <LastSyncTime color="warning" />
+      </OfflineBanner>
+    );
+  }
+  return (
+    <View style={styles.banner}>
+      {isSyncing ? <SyncProgress {...progress} /> : <SyncResult hasFailed={errorCode !== null} />}
+      <LastSyncTime />
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  message: { flex: 1 },
+  lastSync: { maxWidth: '42%' },
+  progressBar: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
+});

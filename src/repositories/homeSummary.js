@@ -1,0 +1,21 @@
+import {
+  countSalesByStatus,
+  getPeriod,
+  listClosedSalesTrend,
+  summarizeClosedSales,
+} from './saleStatistics';
+import { getToday } from './time';
+
+/** A supervisor's totals cover the team. A rep's omit sales inherited with a reassigned client. */
+export async function getHomeSummary(store) {
+  const { database, user } = store;
+  const today = getToday(store);
+  const ownerId = user.role === 'supervisor' ? null : user.id;
+  return {
+    monthTotals: await summarizeClosedSales(store, { period: getPeriod('month', today), ownerId }),
+    weeklyTrend: await listClosedSalesTrend(store, { unit: 'week', lastDate: today, ownerId }),
+    statusCounts: await countSalesByStatus(store),
+    hasClients:
+      (await database.selectOne('SELECT 1 FROM clients WHERE deleted = 0 LIMIT 1')) !== null,
+  };
+}

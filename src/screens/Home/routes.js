@@ -1,0 +1,3 @@
+import { FollowUpsScreen } from './FollowUpsScreen';
+
+export const homeRoutes = [{ name: 'FollowUps', component: FollowUpsScreen }];
