@@ -77,7 +77,13 @@ export function ConfirmationProvider({ children }) {
 }
 
 const createStyles = ({ colors }) => ({
-  dialog: { margin: spacing.xl, borderRadius: radius.sheet, backgroundColor: colors.surface },
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
   actions: { gap: spacing.xs, marginTop: spacing.md },
 });
