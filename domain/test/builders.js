@@ -170,8 +170,3 @@ export function buildSigning({
   const contentHash = createHash('sha256').update(hashInput).digest('hex');
   return { signature, signedAt, repName: 'Renata Campos', contentHash, ...overrides };
 }
-
-/** Returns the beneficiaries of a quick quote, who have no name or birth date. */
-export function buildUnnamedBeneficiaries(ages) {
-  return ages.map((age, index) => ({ id: `beneficiary-${index}`, age }));
-}

@@ -2,14 +2,13 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { formatComparisonText, renderComparisonHtml } from '../src/documents/index.js';
-import { listBeneficiaries, quotePlans } from '../src/index.js';
+import { listBeneficiaries, quotePlans, listUnnamedBeneficiaries } from '../src/index.js';
 import {
   buildCatalog,
   buildClient,
   buildDependent,
   buildPlan,
   buildPriceBands,
-  buildUnnamedBeneficiaries,
   TODAY,
 } from './builders.js';
 import { assertShowsText, extractText } from './documentText.js';
@@ -60,7 +59,7 @@ for (const renderComparison of [renderComparisonHtml, formatComparisonText]) {
     });
 
     it('has no band change notice without birth dates', () => {
-      const comparison = buildComparison({ beneficiaries: buildUnnamedBeneficiaries([38, 18]) });
+      const comparison = buildComparison({ beneficiaries: listUnnamedBeneficiaries([38, 18]) });
 
       assert.doesNotMatch(renderComparison(comparison), /turns|band change/);
     });
@@ -79,7 +78,7 @@ describe('renderComparisonHtml', () => {
   });
 
   it('numbers the beneficiaries of a quick quote', () => {
-    const comparison = buildComparison({ beneficiaries: buildUnnamedBeneficiaries([38, 1]) });
+    const comparison = buildComparison({ beneficiaries: listUnnamedBeneficiaries([38, 1]) });
 
     assertShowsText(renderComparisonHtml(comparison), 'Person 2 1 year R$ 100,00');
   });

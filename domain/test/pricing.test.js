@@ -8,6 +8,7 @@ import {
   priceBeneficiaries,
   quotePlan,
   quotePlans,
+  listUnnamedBeneficiaries,
 } from '../src/index.js';
 import {
   buildCatalog,
@@ -15,7 +16,6 @@ import {
   buildDependent,
   buildPlan,
   buildPriceBands,
-  buildUnnamedBeneficiaries,
 } from './builders.js';
 
 describe('listBeneficiaries', () => {
@@ -53,26 +53,26 @@ describe('priceBeneficiaries', () => {
   ];
 
   it('sums the band prices in cents', () => {
-    const quote = priceBeneficiaries(bands, buildUnnamedBeneficiaries([20, 5]));
+    const quote = priceBeneficiaries(bands, listUnnamedBeneficiaries([20, 5]));
 
     assert.equal(quote.monthlyTotalCents, 25030);
   });
 
   it('has no total when one age has no band', () => {
-    const quote = priceBeneficiaries(bands, buildUnnamedBeneficiaries([20, 24]));
+    const quote = priceBeneficiaries(bands, listUnnamedBeneficiaries([20, 24]));
 
     assert.equal(quote.monthlyTotalCents, null);
   });
 
   it('lists each age without a band once', () => {
-    const quote = priceBeneficiaries(bands, buildUnnamedBeneficiaries([20, 24, 24, 60]));
+    const quote = priceBeneficiaries(bands, listUnnamedBeneficiaries([20, 24, 24, 60]));
 
     assert.deepEqual(quote.missingAges, [24, 60]);
   });
 });
 
 describe('quotePlans', () => {
-  const beneficiaries = buildUnnamedBeneficiaries([30]);
+  const beneficiaries = listUnnamedBeneficiaries([30]);
 
   function buildFlatBand(planId, monthlyCents, region = 'campinas') {
     return { planId, region, minAge: 0, maxAge: 999, monthlyCents };

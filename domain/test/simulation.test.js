@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { buildSimulation, getOutdatedReason } from '../src/index.js';
-import { buildCatalog, buildPlan, buildUnnamedBeneficiaries } from './builders.js';
+import { buildSimulation, getOutdatedReason, listUnnamedBeneficiaries } from '../src/index.js';
+import { buildCatalog, buildPlan } from './builders.js';
 
 const catalog = buildCatalog({ catalogVersion: 1, plans: [buildPlan({ id: 'plan' })] });
 
 function simulateAges(ages, overrides) {
-  const beneficiaries = buildUnnamedBeneficiaries(ages);
+  const beneficiaries = listUnnamedBeneficiaries(ages);
   return buildSimulation({
     catalog,
     region: 'campinas',
@@ -42,7 +42,7 @@ describe('getOutdatedReason', () => {
   it('reports a new catalogue version', () => {
     const current = {
       catalog: { ...catalog, catalogVersion: 2 },
-      beneficiaries: buildUnnamedBeneficiaries([20, 17]),
+      beneficiaries: listUnnamedBeneficiaries([20, 17]),
     };
 
     assert.equal(getOutdatedReason(simulation, current), 'catalog_changed');
@@ -55,7 +55,7 @@ describe('getOutdatedReason', () => {
     ['ignores a dependent who is not in the simulation', [20, 17, 3], null],
   ]) {
     it(behaviour, () => {
-      const beneficiaries = buildUnnamedBeneficiaries(currentAges);
+      const beneficiaries = listUnnamedBeneficiaries(currentAges);
 
       assert.equal(getOutdatedReason(simulation, { catalog, beneficiaries }), expected);
     });
