@@ -59,7 +59,8 @@ export function ClientListScreen({ navigation, route }) {
       title={t('clients.list.noResultsTitle')}
       message={t('clients.list.noResultsMessage')}
     >
-      <Button variant="outlined" label={t('common.actions.clearFilters')} onPress={clearFilters} />
+      <Button {...newClientProps} />
+      <Button variant="text" label={t('common.actions.clearFilters')} onPress={clearFilters} />
     </EmptyState>
   ) : (
     <EmptyState
@@ -108,7 +109,7 @@ export function ClientListScreen({ navigation, route }) {
         emptyState={emptyState}
         bottomClearance={FLOATING_BUTTON_CLEARANCE}
       />
-      {(isFiltered || query.data?.length > 0) && <FloatingButton {...newClientProps} />}
+      {query.data?.length > 0 && <FloatingButton {...newClientProps} />}
     </>
   );
 }

@@ -3,12 +3,9 @@ import { useField } from 'formik';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Card } from '@components/atoms/Card';
 import { Chip } from '@components/atoms/Chip';
-import { Icon } from '@components/atoms/Icon';
-import { IconButton } from '@components/atoms/IconButton';
 import { FieldAnchor } from '@components/forms/FieldAnchor';
-import { ListRow } from '@components/molecules/ListRow';
+import { RemovableValue } from '@components/forms/RemovableValue';
 import { Notice } from '@components/molecules/Notice';
 import { useServices } from '@context/ServicesContext';
 import { useDateFormatters } from '@hooks/useDateFormatters';
@@ -24,27 +21,17 @@ function SelectedFollowUp({ followUpAt, hasReminder, onRemove }) {
   const { formatDate, formatTime } = useDateFormatters();
   const time = formatTime(followUpAt);
   return (
-    <Card isPadded={false}>
-      <ListRow
-        leading={
-          <Icon name={hasReminder ? 'bell-ring-outline' : 'calendar-clock'} color="primary" />
-        }
-        title={formatDate(followUpAt, 'weekday')}
-        subtitle={
-          hasReminder
-            ? t('history.followUp.reminderAt', { time })
-            : t('history.followUp.at', { time })
-        }
-        trailing={
-          <IconButton
-            icon="close"
-            color="onSurfaceVariant"
-            label={t('history.followUp.remove')}
-            onPress={onRemove}
-          />
-        }
-      />
-    </Card>
+    <RemovableValue
+      icon={hasReminder ? 'bell-ring-outline' : 'calendar-clock'}
+      title={formatDate(followUpAt, 'weekday')}
+      detail={
+        hasReminder
+          ? t('history.followUp.reminderAt', { time })
+          : t('history.followUp.at', { time })
+      }
+      removeLabel={t('history.followUp.remove')}
+      onRemove={onRemove}
+    />
   );
 }
 

@@ -29,8 +29,8 @@ function ContactForm({ source }) {
   });
   const fieldLabels = {
     outcome: t('history.outcomeOrNote'),
-    text: t('history.note'),
     followUpAt: t('history.followUp.title'),
+    text: t('history.note'),
   };
 
   return (
@@ -43,10 +43,12 @@ function ContactForm({ source }) {
       />
       <SectionCard title={t('history.outcome')}>
         <OutcomeField />
-        <InputField name="text" multiline />
       </SectionCard>
       <SectionCard title={t('common.optionalField', { label: fieldLabels.followUpAt })}>
         <FollowUpField canRemind={form.canRemind} />
+      </SectionCard>
+      <SectionCard>
+        <InputField name="text" multiline />
       </SectionCard>
       {source.openFollowUp && (
         <Notice

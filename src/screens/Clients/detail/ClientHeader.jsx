@@ -15,6 +15,8 @@ import { spacing } from '@themes/metrics';
 import { ClientMenu } from './ClientMenu';
 import { ContactButtons } from './ContactButtons';
 
+const LONG_NAME_LENGTH = 24;
+
 export function ClientHeader({ client, hasSignedSale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -39,7 +41,12 @@ export function ClientHeader({ client, hasSignedSale }) {
       <View style={styles.identity}>
         <Avatar name={client.name} size={52} />
         <View style={styles.texts}>
-          <Text role="heading" variant="title" color="onAppBar" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={client.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
+            color="onAppBar"
+            numberOfLines={3}
+          >
             {client.name}
           </Text>
           <Text variant="caption" color="onAppBarVariant" numberOfLines={1}>

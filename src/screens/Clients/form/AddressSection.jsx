@@ -44,7 +44,7 @@ export function AddressSection({ previousClient }) {
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
           placeholder={t('clients.form.numberPlaceholder')}
-          style={styles.narrowField}
+          style={styles.wideField}
         />
         <InputField name="postalCode" mask={postalCodeMask} style={styles.wideField} />
       </View>

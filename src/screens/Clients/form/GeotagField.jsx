@@ -1,10 +1,7 @@
 import { useFormikContext } from 'formik';
 
 import { Button } from '@components/atoms/Button';
-import { Card } from '@components/atoms/Card';
-import { Icon } from '@components/atoms/Icon';
-import { IconButton } from '@components/atoms/IconButton';
-import { ListRow } from '@components/molecules/ListRow';
+import { RemovableValue } from '@components/forms/RemovableValue';
 import { useGeotag } from '@hooks/useGeotag';
 import { useTranslation } from '@hooks/useTranslation';
 import { describeField } from '@i18n/fieldValues';
@@ -19,21 +16,13 @@ export function GeotagField() {
 
   if (coordinatesText) {
     return (
-      <Card isPadded={false}>
-        <ListRow
-          leading={<Icon name="map-marker-check" color="success" />}
-          title={t('clients.geotag.saved')}
-          subtitle={coordinatesText}
-          trailing={
-            <IconButton
-              icon="close"
-              color="onSurfaceVariant"
-              label={t('clients.geotag.remove')}
-              onPress={() => setGeotag({ lat: '', lng: '' })}
-            />
-          }
-        />
-      </Card>
+      <RemovableValue
+        icon="map-marker-check-outline"
+        title={t('clients.geotag.saved')}
+        detail={coordinatesText}
+        removeLabel={t('clients.geotag.remove')}
+        onRemove={() => setGeotag({ lat: '', lng: '' })}
+      />
     );
   }
   if (!isAvailable) return null;

@@ -1,0 +1,158 @@
+import { DEV_ACCOUNTS } from '../../dev/server/accounts.mjs';
+import { buildSeedFamily } from '../../dev/server/seed/families.mjs';
+import { updateClient } from '../../server/src/services/clients.js';
+import {
+  addDependent,
+  fillClientForm,
+  fillDependentForm,
+  openClient,
+  openClientsTab,
+  openNewClientForm,
+  pickFollowUp,
+  saveForm,
+} from '../support/flows/clients.js';
+import { restartApp, signIn } from '../support/signIn.js';
+import { test } from './fixtures.js';
+
+const LONG_NAME = 'Maria Aparecida da Conceição Albuquerque Cavalcanti Siqueira';
+const AUTOSAVE_TIMEOUT_MS = 1500;
+
+const { client: clientWithSale } = buildSeedFamily(0);
+const { client: clientWithOverdueFollowUp } = buildSeedFamily(5);
+
+function pressControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+function getField(page, name) {
+  return page.getByRole('textbox', { name });
+}
+
+test('clients: first registration', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.newRep);
+  await openClientsTab(page);
+  await captureScreen('clients-empty');
+
+  await openNewClientForm(page);
+  await captureScreen('client-form-empty');
+  await fillClientForm(page, { name: LONG_NAME, taxId: '12345678900' });
+  await getField(page, t('common.fields.taxId')).click();
+  await captureScreen('client-form-invalid');
+
+  await page.waitForTimeout(AUTOSAVE_TIMEOUT_MS);
+  await restartApp(page);
+  await openNewClientForm(page);
+  await getField(page, t('common.fields.taxId')).fill('52998224725');
+  await captureScreen('client-form-restored');
+  await page.context().setOffline(true);
+  await pressControl(page, 'button', t('clients.geotag.capture'));
+  await captureScreen('client-form-address');
+
+  await saveForm(page);
+  await captureScreen('client-detail-new');
+  await addDependent(page);
+  await pressControl(page, 'radio', t('clients.detail.history'));
+  await captureScreen('client-history-empty');
+  await pressControl(page, 'button', t('common.actions.back'));
+  await captureScreen('clients-offline');
+});
+
+test('clients: list and duplicate', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.rep);
+  await openClientsTab(page);
+  await page.getByRole('radio', { name: 'Campinas' }).waitFor();
+  await captureScreen('clients');
+  await page.getByRole('searchbox').fill('Zuleica');
+  await captureScreen('clients-no-results');
+
+  await openNewClientForm(page);
+  await getField(page, t('common.fields.taxId')).fill(clientWithSale.taxId);
+  await captureScreen('client-form-duplicate');
+  await getField(page, t('common.fields.phone')).fill('+351 912 345 678');
+  await page.getByRole('button', { name: t('common.fields.name') }).click();
+  await getField(page, t('common.fields.street')).click();
+  await captureScreen('client-form-missing-fields');
+  await pressControl(page, 'button', t('common.actions.back'));
+  await captureScreen('client-form-discard');
+});
+
+test('clients: detail and dependents', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.rep);
+  await openClient(page, clientWithSale.name);
+  for (const section of ['details', 'history', 'overview']) {
+    await pressControl(page, 'radio', t(`clients.detail.${section}`));
+    await captureScreen(`client-${section}`);
+  }
+
+  await pressControl(page, 'radio', t('clients.detail.details'));
+  await page.getByText(t('clients.detail.registeredOn')).scrollIntoViewIfNeeded();
+  await captureScreen('client-map');
+  await pressControl(page, 'radio', t('clients.detail.overview'));
+
+  await pressControl(page, 'button', t('clients.detail.message'));
+  await captureScreen('client-message');
+  await pressControl(page, 'button', t('common.actions.close'));
+  await pressControl(page, 'button', t('common.actions.more'));
+  await pressControl(page, 'button', t('clients.deletion.action'));
+  await captureScreen('client-deletion-refused');
+  await pressControl(page, 'button', t('common.actions.close'));
+
+  await page.getByRole('button', { name: t('common.relationship.child') }).click();
+  await captureScreen('dependent-form');
+  await fillDependentForm(page, { birthDate: '1990-05-20' });
+  await page.getByRole('button', { name: t('common.fields.taxId') }).click();
+  await captureScreen('dependent-form-invalid');
+});
+
+test('clients: log contact', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.rep);
+  await openClient(page, clientWithOverdueFollowUp.name);
+  await captureScreen('client-follow-up-overdue');
+
+  await pressControl(page, 'button', t('history.logContact'));
+  await captureScreen('log-contact-empty');
+  await pressControl(page, 'radio', t('common.contactOutcome.call_back'));
+  await getField(page, t('history.note')).fill('Quer comparar com o plano atual.');
+  await pressControl(page, 'radio', t('history.followUp.tomorrow'));
+  await captureScreen('log-contact');
+  const today = await page.evaluate(() => new Date().toLocaleDateString('en-CA'));
+  await pickFollowUp(page, { date: today, time: '00:00' });
+  await captureScreen('log-contact-past-time');
+});
+
+test('clients: supervisor', async ({ page, openApp, server, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.supervisor);
+  await openClientsTab(page);
+  await page.getByRole('radio', { name: 'Campinas' }).waitFor();
+  await captureScreen('clients-supervisor');
+
+  await openClient(page, clientWithSale.name);
+  await pressControl(page, 'button', t('common.actions.more'));
+  await pressControl(page, 'button', t('clients.reassignment.action'));
+  await captureScreen('client-reassignment');
+  await pressControl(page, 'button', t('common.actions.close'));
+
+  await pressControl(page, 'button', t('common.actions.edit'));
+  await getField(page, t('common.fields.phone')).fill('19988881111');
+  await page.context().setOffline(true);
+  const { database } = server.context;
+  const admin = database.prepare("SELECT * FROM users WHERE role = 'admin'").get();
+  const { id, version } = database
+    .prepare('SELECT * FROM clients WHERE taxId = ?')
+    .get(clientWithSale.taxId);
+  updateClient(server.context, admin, {
+    clientId: id,
+    baseVersion: version,
+    changes: { phone: '19977772222' },
+  });
+  // The catalogue request follows the pull.
+  await Promise.all([page.waitForResponse(/\/catalog/), page.context().setOffline(false)]);
+  await pressControl(page, 'button', t('common.actions.save'));
+  await page.getByText(t('clients.concurrentEdit.title')).waitFor();
+  await captureScreen('client-form-concurrent-edit');
+});
