@@ -3,9 +3,10 @@ import { act, configure, renderAsync, screen, waitFor } from '@testing-library/r
 import App from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { registerCleanup } from './cleanup';
-import { createPin, enterPin, PIN, submitCredentials, waitUntilUnlocked } from './flows/session';
+import { createPin, enterPin, submitCredentials, waitUntilUnlocked } from './flows/session';
 import { buildServiceOverrides } from './testPhone';
 import { startTestServer } from './testServer';
+import { PIN } from './testSession';
 
 configure({ asyncUtilTimeout: 20_000 });
 

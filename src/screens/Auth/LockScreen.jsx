@@ -1,3 +1,4 @@
+import { getFirstName } from '@soleira/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useUnlockState } from '@context/SessionContext';
@@ -11,7 +12,7 @@ import { CurrentPinPrompt } from './CurrentPinPrompt';
 
 export function LockScreen() {
   const { t } = useTranslation();
-  const [firstName] = useCurrentUser().name.split(' ');
+  const firstName = getFirstName(useCurrentUser().name);
   const { failureCount, hasBiometricFailure } = useUnlockState();
   const { isAvailable, isEnabled, unlockWithBiometrics } = useBiometrics();
   const { runAction: openBiometricPrompt } = useAction(unlockWithBiometrics);

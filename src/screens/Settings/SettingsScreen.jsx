@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { Button } from '@components/atoms/Button';
-import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { AppBar } from '@components/molecules/AppBar';
@@ -30,7 +28,7 @@ function SyncCenterRow({ onPress }) {
           <Icon name="cloud-check-outline" />
         )
       }
-      title={t('settings.syncCenter')}
+      title={t('sync.title')}
       subtitle={counts && t('settings.unsyncedCount', { count: counts.totalCount })}
       onPress={onPress}
     />
@@ -55,20 +53,18 @@ export function SettingsScreen({ navigation }) {
           <PreferenceRow name="language" icon="translate" values={['system', 'pt-BR', 'en']} />
           <PreferenceRow
             name="theme"
-            icon="theme-light-dark"
+            icon="circle-half-full"
             values={['system', 'light', 'dark']}
           />
         </SectionCard>
         <SecurityCard onChangePin={() => navigation.navigate('ChangePin')} />
-        <Card isPadded={false}>
-          <Button
-            variant="text"
-            isDestructive
-            icon="logout"
-            label={t('settings.signOut.title')}
+        <SectionCard isList>
+          <ListRow
+            leading={<Icon name="logout" color="error" />}
+            title={t('settings.signOut.title')}
             onPress={() => setIsSignOutOpen(true)}
           />
-        </Card>
+        </SectionCard>
         <Text variant="footnote" align="center">
           {t('settings.version', { version: appVersion })}
         </Text>

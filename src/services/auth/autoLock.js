@@ -1,28 +1,30 @@
 const LOCK_TIMEOUT_MS = 5 * 60 * 1000;
 
+// Allows for the phone's automatic time corrections.
+const CLOCK_TOLERANCE_MS = 5000;
+
 /**
- * Calls `onTimeout` after five minutes in the background.
+ * Calls `onTimeout` when the app returns from five minutes in the background. A clock that was set
+ * back meanwhile counts too: the monotonic time that reveals it stops while an Android phone sleeps,
+ * so the real absence is unknown.
  *
  * @returns {() => void} Stops watching.
  */
 export function startAutoLock({ clock, appState }, onTimeout) {
-  let backgroundedAt = null;
-  let timerId;
+  let backgroundStart = null;
 
-  const unsubscribe = appState.subscribe((state) => {
-    if (state === 'background' && !backgroundedAt) {
-      backgroundedAt = clock.getNow();
-      timerId = clock.setTimeout(onTimeout, LOCK_TIMEOUT_MS);
-    } else if (state === 'active' && backgroundedAt) {
-      const elapsedMs = clock.getNow() - backgroundedAt;
-      backgroundedAt = null;
-      clock.clearTimeout(timerId);
-      if (elapsedMs >= LOCK_TIMEOUT_MS || elapsedMs < 0) onTimeout();
+  function hasTimedOut({ date, monotonicMs }) {
+    const elapsedMs = clock.getNow() - date;
+    const wasClockSetBack = elapsedMs < performance.now() - monotonicMs - CLOCK_TOLERANCE_MS;
+    return elapsedMs >= LOCK_TIMEOUT_MS || wasClockSetBack;
+  }
+
+  return appState.subscribe((state) => {
+    if (state === 'background') {
+      backgroundStart ??= { date: clock.getNow(), monotonicMs: performance.now() };
+    } else if (state === 'active' && backgroundStart) {
+      if (hasTimedOut(backgroundStart)) onTimeout();
+      backgroundStart = null;
     }
   });
-
-  return () => {
-    unsubscribe();
-    clock.clearTimeout(timerId);
-  };
 }

@@ -2,9 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 
 import { fillField, openTab, pressButton, pressElement } from '../interactions';
 import { PASSWORD } from '../testServer';
-
-export const PIN = '482916';
-export const WRONG_PIN = '000000';
+import { PIN } from '../testSession';
 
 export async function enterPin(pin) {
   await screen.findByLabelText('0 of 6 digits entered');
@@ -35,7 +33,7 @@ export async function leaveAppFor({ appState, clock }, durationMs) {
 
 export async function openSignOut() {
   await openTab('Settings');
-  await pressButton('Sign out');
+  await pressButton(/Sign out/);
 }
 
 /** Signs out a user who has no unsynced items. */

@@ -1,0 +1,177 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard } from 'react-native';
+
+import {
+  createPin,
+  enterPin,
+  leaveAppFor,
+  openSignOut,
+  submitCredentials,
+  waitUntilUnlocked,
+} from '../../support/flows/session';
+import { fillField, openTab, pressButton } from '../../support/interactions';
+import { addClient } from '../../support/localRecords';
+import {
+  coldStartApp,
+  renderSignedInApp,
+  renderSignedOutApp,
+  unlock,
+} from '../../support/renderApp';
+import { MINUTE_MS, PIN, WRONG_PIN } from '../../support/testSession';
+import { renderLockedAppWithWork } from './arrangements';
+
+describe('PIN set-up', () => {
+  beforeEach(async () => {
+    const { server } = await renderSignedOutApp();
+    await submitCredentials(server.users.rep);
+    await screen.findByText('Create your PIN');
+  });
+
+  test('hides the app until the PIN exists', () => {
+    expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  });
+
+  test('starts again when the confirmation differs', async () => {
+    await enterPin(PIN);
+    await enterPin(WRONG_PIN);
+
+    expect(await screen.findByText(/two PINs were different/)).toBeOnTheScreen();
+    expect(screen.getByText('Create your PIN')).toBeOnTheScreen();
+  });
+
+  test('the delete key removes the last digit', async () => {
+    await enterPin('123');
+
+    await pressButton('Delete last digit');
+
+    expect(screen.getByLabelText('2 of 6 digits entered')).toBeOnTheScreen();
+  });
+});
+
+describe('lock', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('protects the app switcher from the start', async () => {
+    const { services } = await renderSignedOutApp();
+
+    await waitFor(() => expect(services.screenPrivacy.calls).toEqual(['enable']));
+  });
+
+  test('hides the app from screen readers', async () => {
+    const { services } = await renderSignedInApp();
+
+    await coldStartApp(services);
+
+    expect(await screen.findByText('Enter your PIN to continue.')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  });
+
+  test('returns to the same screen with its unsaved input', async () => {
+    const { services } = await renderSignedInApp();
+    await openTab('Clients');
+    await pressButton('New client');
+    await fillField('Full name', 'Helena Prado');
+    await leaveAppFor(services, 5 * MINUTE_MS);
+
+    await unlock();
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Helena Prado');
+  });
+
+  test('dismisses the keyboard', async () => {
+    const { services } = await renderSignedInApp();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await leaveAppFor(services, 5 * MINUTE_MS);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test("keeps Android's back button from the screen behind it", async () => {
+    const handlers = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    });
+    const { services } = await renderSignedInApp();
+    await openSignOut();
+    await leaveAppFor(services, 5 * MINUTE_MS);
+
+    // Android calls the newest handler first, and stops at the first that returns true.
+    await act(async () => [...handlers].reverse().some((handler) => handler()));
+    await unlock();
+
+    expect(screen.getByRole('button', { name: 'Sign out of this phone' })).toBeOnTheScreen();
+  });
+
+  test('lets sync run', async () => {
+    const { server, setOnline, work: client } = await renderLockedAppWithWork(addClient);
+    await screen.findByText('Enter your PIN to continue.');
+
+    await setOnline(true);
+
+    await waitFor(() => expect(server.findRecord('client', client.id)).toBeTruthy());
+  });
+
+  test('shows the attempts left and the unsynced items after a wrong PIN', async () => {
+    await renderLockedAppWithWork(addClient);
+
+    await enterPin(WRONG_PIN);
+
+    expect(await screen.findByText('4 attempts left')).toBeOnTheScreen();
+    expect(await screen.findByText(/including 1 unsynced item/)).toBeOnTheScreen();
+  });
+
+  test('says what was lost after the fifth wrong PIN', async () => {
+    await renderLockedAppWithWork(addClient);
+
+    for (const pin of Array(5).fill(WRONG_PIN)) await enterPin(pin);
+
+    expect(await screen.findByText('Data deleted after 5 failed unlocks')).toBeOnTheScreen();
+    expect(screen.getByText(/1 item could not be sent and was lost/)).toBeOnTheScreen();
+  });
+});
+
+describe('Forgot PIN', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderLockedAppWithWork(addClient);
+    // The server answers a sign-in, while the phone still starts no sync.
+    app.server.setMode('normal');
+    await pressButton('Forgot PIN');
+  });
+
+  test('replaces the PIN and keeps unsynced work', async () => {
+    await submitCredentials(app.user);
+    await createPin('731905');
+    await waitUntilUnlocked();
+    await coldStartApp(app.services);
+
+    await unlock('731905');
+
+    expect(app.selectRows('SELECT entityId FROM outbox')).toEqual([{ entityId: app.work.id }]);
+  });
+
+  test('stays locked after a wrong password', async () => {
+    await submitCredentials({ email: app.user.email, password: 'wrong password' });
+
+    expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  });
+
+  test('can be cancelled', async () => {
+    await pressButton('Back');
+
+    await unlock();
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  });
+
+  test('offers the password reset', async () => {
+    await pressButton('Forgot your password?');
+    await pressButton('Send link');
+
+    expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+  });
+});
