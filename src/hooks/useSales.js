@@ -46,7 +46,7 @@ export function useContractDelivery(saleId) {
 export function useContractDownload(saleId) {
   const store = useStore();
   const { isOnline } = useSyncStatus();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: (id) => downloadSaleDocument(store, id),
     networkMode: 'always',
     gcTime: 0,
@@ -56,7 +56,8 @@ export function useContractDownload(saleId) {
     if (isOnline) mutate(saleId);
   }, [isOnline, mutate, saleId]);
 
-  return { isDownloading: isPending, downloadContract: () => mutate(saleId) };
+  // After a success the caller is still mounted until its query has read the stored contract.
+  return { isDownloading: isPending || isSuccess, downloadContract: () => mutate(saleId) };
 }
 
 export function useCancelSale() {

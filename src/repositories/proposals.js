@@ -1,6 +1,6 @@
 import { hasSameContractContent, isSaleEditable } from '@soleira/domain';
 
-import { getFamily } from './dependents';
+import { listDependents } from './dependents';
 import { hasSigningOperation, listRecordOperations } from './outbox';
 import { findRecord, getRecord } from './records';
 import { buildCurrentSnapshot } from './sales';
@@ -10,11 +10,6 @@ import { getToday } from './time';
  * @typedef {'closed' | 'unpriced' | 'draft' | 'outdated' | 'current'} ProposalState A `closed` sale
  *   is signed or cancelled. An `outdated` proposal no longer matches today's data.
  */
-
-/** The row can show the server's unsigned copy while a signature is still in the outbox. */
-export async function isSaleOpen(store, { id, status }) {
-  return isSaleEditable(status) && !hasSigningOperation(await listRecordOperations(store, id));
-}
 
 async function priceSale(store, { sale, language }) {
   try {
@@ -26,26 +21,26 @@ async function priceSale(store, { sale, language }) {
   }
 }
 
-/** @returns {Promise<ProposalState>} */
-async function getProposalState(store, { sale, issuedSnapshot, currentSnapshot }) {
-  if (!(await isSaleOpen(store, sale))) return 'closed';
+/** @returns {ProposalState} */
+function getProposalState({ sale, operations, issuedSnapshot, currentSnapshot }) {
+  // The row can show the server's unsigned copy while a signature is still in the outbox.
+  if (!isSaleEditable(sale.status) || hasSigningOperation(operations)) return 'closed';
   if (!currentSnapshot) return 'unpriced';
   if (!issuedSnapshot) return 'draft';
   return hasSameContractContent(issuedSnapshot, currentSnapshot) ? 'current' : 'outdated';
 }
 
 /** Compares a draft or proposal with today's people, prices, terms and date. */
-export async function getProposal(store, { saleId, language }) {
-  const sale = await getRecord(store, 'sale', saleId);
-  const { dependents } = await getFamily(store, sale.clientId);
-  const previousSale = await findRecord(store, 'sale', sale.previousSaleId);
+export async function evaluateProposal(store, { sale, language }) {
+  const [operations, { currentSnapshot, missingAges }] = await Promise.all([
+    listRecordOperations(store, sale.id),
+    priceSale(store, { sale, language }),
+  ]);
   const issuedSnapshot = JSON.parse(sale.snapshot);
-  const { currentSnapshot, missingAges } = await priceSale(store, { sale, language });
-  const state = await getProposalState(store, { sale, issuedSnapshot, currentSnapshot });
+  const state = getProposalState({ sale, operations, issuedSnapshot, currentSnapshot });
   const isStartDatePast = sale.startDate < getToday(store);
   const hasTotalChanged = currentSnapshot?.monthlyTotalCents !== sale.monthlyTotalCents;
   return {
-    sale,
     state,
     issuedSnapshot,
     currentSnapshot,
@@ -54,6 +49,19 @@ export async function getProposal(store, { saleId, language }) {
     hasTotalChanged,
     isOutdated: state === 'draft' ? hasTotalChanged : ['outdated', 'unpriced'].includes(state),
     isSignable: state === 'current' && !isStartDatePast,
+  };
+}
+
+export async function getProposal(store, { saleId, language }) {
+  const sale = await getRecord(store, 'sale', saleId);
+  const [evaluation, dependents, previousSale] = await Promise.all([
+    evaluateProposal(store, { sale, language }),
+    listDependents(store, sale.clientId),
+    findRecord(store, 'sale', sale.previousSaleId),
+  ]);
+  return {
+    ...evaluation,
+    sale,
     excludedDependents: dependents.filter(({ id }) => !sale.beneficiaryIds.includes(id)),
     previousRejectReason: previousSale?.rejectReason ?? null,
   };

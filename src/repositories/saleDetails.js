@@ -1,15 +1,17 @@
-import { repriceSnapshot } from '@soleira/domain';
+import { isSaleEditable, repriceSnapshot } from '@soleira/domain';
 
 import { AppError } from '@services/errors';
 
 import { getCatalog } from './catalog';
 import { getFamily } from './dependents';
-import { getProposal, isSaleOpen } from './proposals';
+import { evaluateProposal } from './proposals';
 import { findRecord, getRecord } from './records';
 import { findSaleDocument } from './saleDocuments';
 import { findReplacementSale } from './sales';
 import { getSaleTimeline } from './saleTimeline';
 import { buildSyncStateSql } from './sql';
+
+const CLOSED_PROPOSAL = { state: 'closed', isOutdated: false };
 
 async function getSyncState({ database }, saleId) {
   const row = await database.selectOne(`SELECT ${buildSyncStateSql('?')} AS syncState`, [saleId]);
@@ -33,27 +35,35 @@ async function findReview(store, { sale, snapshot }) {
 /** `snapshot` is null for a draft, a cancelled sale, and a contract that is not on the phone. */
 export async function getSaleDetail(store, { saleId, language }) {
   const sale = await getRecord(store, 'sale', saleId);
-  const { client, beneficiaries } = await getFamily(store, sale.clientId);
-  const document = await findSaleDocument(store, sale.contentHash);
+  // Reads that are queued together wait once, not once each, behind a running sync.
+  const [family, document, proposal, timeline, syncState, previousSale, replacementSale] =
+    await Promise.all([
+      getFamily(store, sale.clientId),
+      findSaleDocument(store, sale.contentHash),
+      isSaleEditable(sale.status) ? evaluateProposal(store, { sale, language }) : CLOSED_PROPOSAL,
+      getSaleTimeline(store, sale),
+      getSyncState(store, saleId),
+      findRecord(store, 'sale', sale.previousSaleId),
+      findReplacementSale(store, sale),
+    ]);
+  const { client, beneficiaries } = family;
   const snapshot = JSON.parse((document ?? sale).snapshot);
-  const replacementSale = await findReplacementSale(store, sale);
-  const isOpen = await isSaleOpen(store, sale);
   const isOwner = [sale.ownerId, client.ownerId].includes(store.user.id);
   return {
+    ...timeline,
     sale,
     client,
     snapshot,
-    signature: document?.signature ?? null,
-    isContractMissing: sale.contentHash !== null && document === null,
-    currentBeneficiaries: beneficiaries.filter(({ id }) => sale.beneficiaryIds.includes(id)),
-    syncState: await getSyncState(store, saleId),
-    isOpen,
-    isOutdated: isOpen && (await getProposal(store, { saleId, language })).isOutdated,
-    review: await findReview(store, { sale, snapshot }),
-    previousSale: await findRecord(store, 'sale', sale.previousSaleId),
+    syncState,
+    previousSale,
     replacementSale,
+    signature: document?.signature ?? null,
+    currentBeneficiaries: beneficiaries.filter(({ id }) => sale.beneficiaryIds.includes(id)),
+    review: await findReview(store, { sale, snapshot }),
+    isContractMissing: sale.contentHash !== null && document === null,
+    isOpen: proposal.state !== 'closed',
+    isOutdated: proposal.isOutdated,
     isReplaceable: sale.status === 'rejected' && replacementSale === null && isOwner,
-    ...(await getSaleTimeline(store, sale)),
   };
 }
 

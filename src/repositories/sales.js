@@ -122,8 +122,7 @@ export async function updateSaleSchedule(store, { saleId, schedule }) {
 
 /** Returns the snapshot that `sale` would get from today's people and prices. */
 export async function buildCurrentSnapshot(store, { sale, language }) {
-  const catalog = await getCatalog(store);
-  const family = await getFamily(store, sale.clientId);
+  const [catalog, family] = await Promise.all([getCatalog(store), getFamily(store, sale.clientId)]);
   const beneficiaries = family.beneficiaries.filter(({ id }) => sale.beneficiaryIds.includes(id));
   getPricedQuote({ catalog, planId: sale.planId, region: sale.region, beneficiaries });
   const { client } = family;

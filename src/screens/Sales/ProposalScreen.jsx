@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@components/atoms/Button';
 import { AppBar } from '@components/molecules/AppBar';
+import { BottomBar } from '@components/molecules/BottomBar';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { QueryBoundary } from '@components/molecules/QueryBoundary';
 import { ScrollContent } from '@components/molecules/ScrollContent';
@@ -15,14 +16,20 @@ import { openNewSimulation } from './saleNavigation';
 function UnpricedProposal({ proposal: { sale, missingAges } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const missingPrices = missingAges.map((age) => t('common.noPriceForAge', { age })).join('\n');
+  const message =
+    missingAges.length > 0
+      ? t('common.noPriceForAge', { age: missingAges.join(', ') })
+      : t('sales.proposal.withdrawn');
   return (
-    <ScrollContent>
-      <EmptyState
-        icon="tag-off-outline"
-        title={t('sales.proposal.unpriced', { planName: sale.planName })}
-        message={missingPrices || t('sales.proposal.withdrawn')}
-      >
+    <>
+      <ScrollContent>
+        <EmptyState
+          icon="tag-off-outline"
+          title={t('sales.proposal.unpriced', { planName: sale.planName })}
+          message={message}
+        />
+      </ScrollContent>
+      <BottomBar>
         <Button
           icon="calculator-variant-outline"
           label={t('sales.proposal.newSimulation')}
@@ -30,8 +37,8 @@ function UnpricedProposal({ proposal: { sale, missingAges } }) {
             openNewSimulation(navigation, { sale, previousSaleId: sale.previousSaleId })
           }
         />
-      </EmptyState>
-    </ScrollContent>
+      </BottomBar>
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { SALE_STATUSES } from '@soleira/domain';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
@@ -45,6 +46,11 @@ export function SaleListScreen({ route, navigation }) {
   const { filters, isFiltered, updateFilters, clearFilters } = useSaleFilters(route.params);
   const { period, ...criteria } = filters;
   const query = useSaleList({ ...criteria, dateRange: resolveDateRange(period, today) });
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filters]);
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -80,6 +86,7 @@ export function SaleListScreen({ route, navigation }) {
       <OfflineBanner />
       <FilterBar filters={filters} onChange={updateFilters} />
       <SaleList
+        ref={listRef}
         query={query}
         header={!isFiltered && <DecisionQueueCard />}
         emptyState={emptyState}

@@ -46,7 +46,7 @@ export function drawStroke(points = SIGNATURE_POINTS) {
 export async function signOnPad() {
   await drawStroke();
   await pressButton('Sign contract');
-  await screen.findByText('Proposal number');
+  await screen.findByText('Contract signed');
 }
 
 /** Goes from the Proposal screen of a draft to the success screen. */

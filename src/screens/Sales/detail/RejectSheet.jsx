@@ -14,6 +14,8 @@ export function RejectSheet({ saleId, reason, onChangeReason, onClose }) {
   const { t, translateError, translateFieldError } = useTranslation();
   const { showSuccess } = useToast();
   const { runAction: decideSale, isRunning } = useDecideSale();
+  // A portal renders one step late, so the input is uncontrolled, or it would drop keystrokes.
+  const [initialReason] = useState(reason);
   const [errorMessage, setErrorMessage] = useState(null);
 
   function changeReason(text) {
@@ -35,12 +37,11 @@ export function RejectSheet({ saleId, reason, onChangeReason, onClose }) {
 
   return (
     <BottomSheet title={t('sales.review.rejectTitle')} onClose={onClose}>
-      {/* A portal renders one step late, so a controlled input would drop keystrokes. */}
       <TextField
         label={t('sales.detail.rejectReason')}
         hint={t('sales.review.reasonHint')}
         error={errorMessage}
-        defaultValue={reason}
+        defaultValue={initialReason}
         onChangeText={changeReason}
         multiline
         autoFocus

@@ -30,7 +30,7 @@ export function DeliveryStatus({ deliveryState, proposalNo }) {
   return (
     <SectionCard isList>
       <View accessible aria-live="polite" style={styles.number}>
-        <Text variant="caption">{t('sales.signed.number')}</Text>
+        <Text variant="caption">{t('sales.proposal.title')}</Text>
         <Text
           variant="headline"
           color={proposalNo ? 'primary' : 'onSurfaceVariant'}
