@@ -3,7 +3,7 @@ import { LIMITS } from '@soleira/domain';
 import { JSON_LIST } from './sql';
 
 /** A conflict or `out_of_scope` answer to a create shows that the server has the record. */
-const IS_UNDELIVERED_CREATE =
+export const IS_UNDELIVERED_CREATE =
   "kind = 'create' AND state <> 'conflict' AND lastError IS NOT 'out_of_scope'";
 
 /** The record whose absence from the user's scope made the server refuse an operation. */

@@ -32,7 +32,7 @@ const SIGNING_FIELDS = [
 
 // These answers (null is a conflict) prove that the server does not have the contract. After any
 // other refusal it may have accepted an earlier attempt, and a new sale would be a duplicate.
-const RESUBMITTABLE_ERRORS = [null, 'out_of_scope', 'client_not_found'];
+export const RESUBMITTABLE_ERRORS = [null, 'out_of_scope', 'client_not_found'];
 
 /**
  * Queues the operation that carries the whole sale, even if the client has left this phone. A sale
