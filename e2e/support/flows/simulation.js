@@ -23,6 +23,7 @@ export async function togglePlans(page, ...planNames) {
 export async function comparePlans(page, ...planNames) {
   await togglePlans(page, ...planNames);
   await page.getByRole('button', { name: /^(Compare|Comparar)$/ }).click();
+  await page.getByRole('radio', { name: /R\$/, checked: true }).waitFor();
 }
 
 /** Goes from Client detail to the Proposal screen of a new draft. */

@@ -76,7 +76,10 @@ export function AgeFields({ fields, onChangeText }) {
         ))}
       </View>
       {fields.some((field) => field.isInvalid) && (
-        <Notice tone="error" message={t('simulation.quote.invalidAge', { limit: LIMITS.age })} />
+        <Notice
+          tone="error"
+          message={t('simulation.quote.invalidAge.message', { limit: LIMITS.age })}
+        />
       )}
     </>
   );
@@ -89,7 +92,8 @@ const createStyles = ({ colors }) => ({
     rowGap: spacing.sm,
     marginHorizontal: -spacing.xs,
   },
-  field: { width: `${Math.floor(1000 / FIELDS_PER_ROW) / 10}%`, gap: spacing.xs },
+  // Slightly under one sixth, because rounding could otherwise wrap the last field of a row.
+  field: { width: '16.6%', gap: spacing.xs },
   input: {
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
@@ -106,7 +110,7 @@ const createStyles = ({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  inputInUse: { borderColor: colors.outlineVariant, backgroundColor: colors.surface },
+  inputInUse: { borderColor: colors.onAppBarVariant, backgroundColor: colors.surface },
   focusedInput: { borderColor: colors.accent },
   invalidInput: {
     borderColor: colors.error,

@@ -11,7 +11,7 @@ import { spacing } from '@themes/metrics';
 import { describeQuotePrice } from './describeQuotePrice';
 
 /** The top of a plan's column, which chooses that plan. `quote` is from `summarizeComparison`. */
-export function ComparisonPlanHeader({ quote, totalVariant, isChosen, onChoose }) {
+export function ComparisonPlanHeader({ quote, totalVariant, isOnlyPlan, isChosen, onChoose }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { plan, isPriced, isCheapest } = quote;
@@ -33,16 +33,20 @@ export function ComparisonPlanHeader({ quote, totalVariant, isChosen, onChoose }
       onPress={handlePress}
       style={styles.header}
     >
-      {isPriced ? (
+      {!isPriced && <Icon name="alert-circle-outline" color="error" />}
+      {isPriced && !isOnlyPlan && (
         <Icon
           name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
           color={isChosen ? 'primary' : 'outline'}
         />
-      ) : (
-        <Icon name="alert-circle-outline" color="error" />
       )}
       <View style={styles.names}>
-        <Text variant="caption" weight="semibold" color="onSurface" align="center">
+        <Text
+          variant={isOnlyPlan ? 'heading' : 'caption'}
+          weight="semibold"
+          color="onSurface"
+          align="center"
+        >
           {plan.name}
         </Text>
         <Text variant="footnote" align="center" numberOfLines={2}>

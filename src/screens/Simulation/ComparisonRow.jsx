@@ -4,6 +4,7 @@ import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
+import { joinPhrases } from '@i18n/descriptions';
 import { spacing } from '@themes/metrics';
 
 function ComparisonCell({ rowLabel, cell, align }) {
@@ -44,26 +45,28 @@ function ComparisonCell({ rowLabel, cell, align }) {
  *
  * @param {{ plan: object, value: string, detail?: string, isBest?: boolean }[]} props.cells
  */
-export function ComparisonRow({ label, cells }) {
+export function ComparisonRow({ label, labelDetail, cells }) {
   const styles = useStyles(createStyles);
+  const rowLabel = joinPhrases(label, labelDetail);
   if (cells.length === 1) {
     return (
       <View style={[styles.row, styles.singlePlanRow]}>
         <Text variant="caption" style={styles.cell}>
-          {label}
+          {rowLabel}
         </Text>
-        <ComparisonCell rowLabel={label} cell={cells[0]} align="right" />
+        <ComparisonCell rowLabel={rowLabel} cell={cells[0]} align="right" />
       </View>
     );
   }
   return (
     <View style={styles.row}>
-      <Text variant="footnote" style={[styles.label, { width: `${100 / cells.length}%` }]}>
-        {label}
-      </Text>
+      <View style={[styles.label, { width: `${100 / cells.length}%` }]}>
+        <Text variant="footnote">{label}</Text>
+        {labelDetail ? <Text variant="footnote">{labelDetail}</Text> : null}
+      </View>
       <View style={styles.cells}>
         {cells.map((cell) => (
-          <ComparisonCell key={cell.plan.id} rowLabel={label} cell={cell} align="center" />
+          <ComparisonCell key={cell.plan.id} rowLabel={rowLabel} cell={cell} align="center" />
         ))}
       </View>
     </View>
@@ -82,7 +85,13 @@ const createStyles = ({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
-  label: { paddingLeft: spacing.sm },
+  label: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.xs,
+  },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, paddingHorizontal: spacing.xs },
 });

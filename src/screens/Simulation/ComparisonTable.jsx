@@ -56,13 +56,14 @@ export function ComparisonTable({ summary, chosenPlanId, onChoose }) {
                 key={quote.plan.id}
                 quote={quote}
                 totalVariant={getTotalVariant(quotes)}
+                isOnlyPlan={quotes.length === 1}
                 isChosen={quote.plan.id === chosenPlanId}
                 onChoose={onChoose}
               />
             ))}
           </View>
-          {listComparisonRows(t, summary).map(({ key, label, cells }) => (
-            <ComparisonRow key={key} label={label} cells={cells} />
+          {listComparisonRows(t, summary).map(({ key, ...row }) => (
+            <ComparisonRow key={key} {...row} />
           ))}
           {quotes.length > 1 && chosenIndex >= 0 && (
             <Animated.View

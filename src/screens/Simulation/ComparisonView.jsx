@@ -30,7 +30,9 @@ function ComparedPlans({ comparison, planChoice }) {
           message={t('simulation.comparison.withdrawn', { count: withdrawnPlanCount })}
         />
       )}
-      <BandChangeNotice changes={chosenQuote?.bandChanges ?? []} />
+      {chosenQuote && (
+        <BandChangeNotice changes={chosenQuote.bandChanges} planName={chosenQuote.plan.name} />
+      )}
       <ComparisonTable
         summary={summary}
         chosenPlanId={chosenPlanId}

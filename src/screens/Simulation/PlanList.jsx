@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
@@ -78,8 +78,9 @@ export function PlanList({ planSelection, beneficiaryChips }) {
       ListFooterComponent={hasMatches ? null : <NoMatchesState planSelection={planSelection} />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={<SyncRefreshControl />}
-      keyboardShouldPersistTaps="never"
-      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // The keypad of a quick quote would cover the Compare button.
+      onTouchStart={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { IconButton } from '@components/atoms/IconButton';
@@ -24,7 +25,7 @@ function NoAgesState({ hasInvalidAge }) {
     <ScrollContent>
       <CatalogAgeNotice />
       {hasInvalidAge ? (
-        <EmptyState icon="pencil-outline" title={t('simulation.quote.checkAges')} />
+        <EmptyState icon="pencil-outline" title={t('simulation.quote.invalidAge.title')} />
       ) : (
         <EmptyState
           icon="human-male-female-child"
@@ -72,6 +73,7 @@ function QuickQuote({ catalog, lastRegion }) {
   const planSelection = usePlanSelection({ catalog, beneficiaries, lastRegion });
 
   function clearQuote() {
+    Keyboard.dismiss();
     clearAges();
     planSelection.clearPlans();
     planSelection.clearFilters();

@@ -1,7 +1,5 @@
 import { formatAgeBand, formatMoney } from '@soleira/domain';
 
-import { joinPhrases } from '@i18n/descriptions';
-
 /** The age band is in the label when all plans share it, and otherwise below each price. */
 function buildPriceRow(t, quotes, beneficiary, index) {
   const bands = quotes.map((quote) => quote.lines[index].band);
@@ -21,7 +19,8 @@ function buildPriceRow(t, quotes, beneficiary, index) {
 
   return {
     key: beneficiary.id,
-    label: joinPhrases(beneficiary.label, sharedBandName),
+    label: beneficiary.label,
+    labelDetail: sharedBandName,
     cells: quotes.map(buildCell),
   };
 }
