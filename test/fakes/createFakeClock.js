@@ -29,6 +29,7 @@ export function createFakeClock({ now } = {}) {
 
   return {
     getNow: () => new Date(Date.now() + offsetMs),
+    getMonotonicMs,
     setTimeout(callback, delayMs) {
       const timer = { id: ++lastTimerId, callback, dueMs: getMonotonicMs() + delayMs };
       timers.set(timer.id, timer);

@@ -15,13 +15,13 @@ export function startAutoLock({ clock, appState }, onTimeout) {
 
   function hasTimedOut({ date, monotonicMs }) {
     const elapsedMs = clock.getNow() - date;
-    const wasClockSetBack = elapsedMs < performance.now() - monotonicMs - CLOCK_TOLERANCE_MS;
+    const wasClockSetBack = elapsedMs < clock.getMonotonicMs() - monotonicMs - CLOCK_TOLERANCE_MS;
     return elapsedMs >= LOCK_TIMEOUT_MS || wasClockSetBack;
   }
 
   return appState.subscribe((state) => {
     if (state === 'background') {
-      backgroundStart ??= { date: clock.getNow(), monotonicMs: performance.now() };
+      backgroundStart ??= { date: clock.getNow(), monotonicMs: clock.getMonotonicMs() };
     } else if (state === 'active' && backgroundStart) {
       if (hasTimedOut(backgroundStart)) onTimeout();
       backgroundStart = null;

@@ -6,16 +6,12 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 /** `elapsedMs` moves both the date and the monotonic time; `dateShiftMs` moves only the date. */
 async function leaveApp({ state = 'background', elapsedMs = 0, dateShiftMs = 0 }) {
   const { appState, clock } = phone.services;
   appState.setState(state);
   clock.setNow(clock.getNow().getTime() + dateShiftMs);
   clock.advance(elapsedMs);
-  const monotonicMs = performance.now() + elapsedMs;
-  jest.spyOn(performance, 'now').mockReturnValue(monotonicMs);
   appState.setState('active');
   await phone.flushTasks();
 }
