@@ -27,7 +27,8 @@ function loadTranslations(language) {
     path.parse(fileName).name,
     JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
   ];
-  return Object.fromEntries(readdirSync(directory).map(readNamespace));
+  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
+  return Object.fromEntries(fileNames.map(readNamespace));
 }
 
 function rotateVariant({ viewport, insets, colorScheme }) {
