@@ -1,0 +1,45 @@
+import { DEV_ACCOUNTS } from '../dev/server/accounts.mjs';
+import { expect, test } from './support/fixtures.js';
+import {
+  acceptTerms,
+  confirmSignature,
+  drawSignature,
+  generateProposal,
+  getSignatureArea,
+  openTerms,
+} from './support/flows/sales.js';
+import { signIn } from './support/signIn.js';
+
+test.beforeEach(async ({ page, openApp }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.rep);
+  await page.getByRole('tab', { name: 'Sales' }).click();
+  await page.getByRole('button', { name: /a month.*Draft/ }).click();
+  await page.getByRole('button', { name: 'Continue sale' }).click();
+  await generateProposal(page);
+  await openTerms(page);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await acceptTerms(page);
+});
+
+test('Clear removes the ink from the canvas', async ({ page }) => {
+  const blankImage = await getSignatureArea(page).screenshot();
+  const isBlank = async () => blankImage.equals(await getSignatureArea(page).screenshot());
+  await drawSignature(page);
+  await expect.poll(isBlank).toBe(false);
+
+  await page.getByRole('button', { name: 'Clear' }).click();
+
+  await expect.poll(isBlank).toBe(true);
+});
+
+test('the drawn signature is embedded in the contract', async ({ page }) => {
+  await drawSignature(page);
+  await confirmSignature(page);
+
+  const popupPromise = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Preview contract' }).click();
+
+  const signatureImage = (await popupPromise).getByRole('img', { name: /signature/i });
+  await expect(signatureImage).toHaveJSProperty('naturalWidth', 900);
+});
