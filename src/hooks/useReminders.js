@@ -24,11 +24,14 @@ export function useReminderSchedule() {
   const { t } = useTranslation();
   const { showErrorMessage } = useToast();
   // The query returns the same array while its content is equal, so most commits run no effect.
-  const { data: followUps } = useLocalQuery(['reminderFollowUps'], listReminderFollowUps);
+  const { data: reminders } = useLocalQuery(['reminderFollowUps'], listReminderFollowUps, {
+    select: (followUps) => followUps.map((followUp) => buildReminder(t, followUp)),
+  });
+  const channelName = t('home.reminder.channel');
   const reportFailure = useEffectEvent(() => showErrorMessage(t('home.reminder.failed')));
 
   useEffect(() => {
-    if (!followUps) return undefined;
+    if (!reminders) return undefined;
     let isCurrent = true;
     let appliedPermission = null;
 
@@ -36,14 +39,12 @@ export function useReminderSchedule() {
       try {
         const permission = await notifications.getPermission();
         if (!isCurrent || permission === appliedPermission) return;
-        const reminders =
-          permission === 'granted' ? followUps.map((followUp) => buildReminder(t, followUp)) : [];
-        await notifications.replaceReminders(reminders, {
-          channelName: t('home.reminder.channel'),
+        await notifications.replaceReminders(permission === 'granted' ? reminders : [], {
+          channelName,
         });
         appliedPermission = permission;
       } catch {
-        if (isCurrent && followUps.length > 0) reportFailure();
+        if (isCurrent && reminders.length > 0) reportFailure();
       }
     }
 
@@ -54,7 +55,7 @@ export function useReminderSchedule() {
       isCurrent = false;
       unsubscribe();
     };
-  }, [followUps, t, notifications, appState]);
+  }, [reminders, channelName, notifications, appState]);
 }
 
 /** Calls `onTap({ clientId })` once for a tapped reminder, deferring it until `isEnabled`. */

@@ -12,10 +12,12 @@ const LAST_INSTANT = '9999-12-31T23:59:59.999Z';
 // iOS keeps at most 64 scheduled notifications for an app.
 const MAX_REMINDER_COUNT = 64;
 
+const IS_IN_RANGE = 'followUpAt > ? AND followUpAt <= ?';
+
 const OPEN_FOLLOW_UPS = `
   SELECT entryId AS id, clientId, followUpAt, client.name AS clientName, client.phone
   FROM latest_contacts CROSS JOIN clients AS client ON client.id = clientId
-  WHERE ? IN (client.ownerId, authorId) AND client.deleted = 0 AND followUpAt > ? AND followUpAt <= ?`;
+  WHERE ? IN (client.ownerId, authorId) AND client.deleted = 0 AND ${IS_IN_RANGE}`;
 
 /** Returns the exclusive start and inclusive end of `followUpAt` for each group. */
 function getRangesByGroup(store) {
@@ -46,18 +48,15 @@ export async function listFollowUps(store, { group = 'all', limit, offset = 0 })
 }
 
 /** @returns {Promise<{ all: number, overdue: number, today: number, upcoming: number }>} */
-export async function countFollowUps(store) {
+export function countFollowUps(store) {
   const ranges = getRangesByGroup(store);
-  const counts = { all: 0 };
-  for (const group of FOLLOW_UP_GROUPS) {
-    const { rowCount } = await store.database.selectOne(
-      `SELECT count(*) AS rowCount FROM (${OPEN_FOLLOW_UPS})`,
-      [store.user.id, ...ranges[group]],
-    );
-    counts[group] = rowCount;
-    counts.all += rowCount;
-  }
-  return counts;
+  const groupCounts = FOLLOW_UP_GROUPS.map(
+    (group) => `count(*) FILTER (WHERE ${IS_IN_RANGE}) AS ${group}`,
+  );
+  return store.database.selectOne(
+    `SELECT count(*) AS "all", ${groupCounts} FROM (${OPEN_FOLLOW_UPS})`,
+    [...FOLLOW_UP_GROUPS.flatMap((group) => ranges[group]), store.user.id, ...ranges.all],
+  );
 }
 
 /** Lists the first follow-ups of each group, so that many overdue ones cannot hide today's. */

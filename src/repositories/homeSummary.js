@@ -11,11 +11,11 @@ export async function getHomeSummary(store) {
   const { database, user } = store;
   const today = getToday(store);
   const ownerId = user.role === 'supervisor' ? null : user.id;
-  return {
-    monthTotals: await summarizeClosedSales(store, { period: getPeriod('month', today), ownerId }),
-    weeklyTrend: await listClosedSalesTrend(store, { unit: 'week', lastDate: today, ownerId }),
-    statusCounts: await countSalesByStatus(store),
-    hasClients:
-      (await database.selectOne('SELECT 1 FROM clients WHERE deleted = 0 LIMIT 1')) !== null,
-  };
+  const [[monthTotals], weeklyTrend, statusCounts, anyClient] = await Promise.all([
+    summarizeClosedSales(store, { periods: [getPeriod('month', today)], ownerId }),
+    listClosedSalesTrend(store, { unit: 'week', lastDate: today, ownerId }),
+    countSalesByStatus(store),
+    database.selectOne('SELECT 1 FROM clients WHERE deleted = 0 LIMIT 1'),
+  ]);
+  return { monthTotals, weeklyTrend, statusCounts, hasClients: anyClient !== null };
 }

@@ -33,12 +33,16 @@ export function getPeriod(unit, calendarDate, offset = 0) {
   );
 }
 
-/** Without `ownerId`, it sums the sales of all owners. */
-export function summarizeClosedSales({ database }, { period, ownerId = null }) {
-  return database.selectOne(
-    `SELECT ${TOTALS} FROM visible_sales
-     WHERE ${IS_CLOSED_IN_PERIOD} AND ownerId = coalesce(?, ownerId)`,
-    [JSON.stringify(CLOSED_STATUSES), ...period, ownerId],
+/** Returns the totals of each period. Without `ownerId`, they cover all owners. */
+export function summarizeClosedSales({ database }, { periods, ownerId = null }) {
+  const selects = periods.map(
+    (_period, index) => `SELECT ${index} AS periodIndex, ${TOTALS} FROM visible_sales
+      WHERE ${IS_CLOSED_IN_PERIOD} AND ownerId = coalesce(?, ownerId)`,
+  );
+  return database.selectAll(
+    `SELECT saleCount, beneficiaryCount, monthlyTotalCents
+     FROM (${selects.join(' UNION ALL ')}) ORDER BY periodIndex`,
+    periods.flatMap((period) => [JSON.stringify(CLOSED_STATUSES), ...period, ownerId]),
   );
 }
 
@@ -54,7 +58,7 @@ export function listClosedSalesTrend(store, { unit, lastDate, ownerId }) {
   const periods = Array.from({ length: TREND_PERIOD_COUNT }, (_value, index) =>
     getPeriod(unit, lastDate, index + 1 - TREND_PERIOD_COUNT),
   );
-  return Promise.all(periods.map((period) => summarizeClosedSales(store, { period, ownerId })));
+  return summarizeClosedSales(store, { periods, ownerId });
 }
 
 /** @returns {Promise<{ status: string, saleCount: number }[]>} Every status, in lifecycle order. */

@@ -2,9 +2,10 @@
 import { CLIENT_FIELDS, DEPENDENT_FIELDS, pickChangedFields, pickFields } from '@soleira/domain';
 
 import { hasSigningOperation, listRecordOperations, mergeOperations } from './outbox';
-import { hasUndeliveredCreate } from './outboxDelivery';
+import { IS_UNDELIVERED_CREATE } from './outboxDelivery';
 import { findRecord } from './records';
 import { findServerCopy } from './serverCopies';
+import { RESUBMITTABLE_ERRORS } from './signedSales';
 import { listDiscardedOperations } from './syncResolution';
 
 const COMPARED_FIELDS_BY_ENTITY = {
@@ -21,11 +22,8 @@ const CORRECTABLE_ERRORS = [
   'invalid_owner',
 ];
 
-/** After these answers (null is a conflict), `resubmitSignedSale` creates a new sale. */
-const RESUBMITTABLE_ERRORS = [null, 'out_of_scope', 'client_not_found'];
-
 const CLIENT_CREATE = `FROM outbox
-  WHERE entityId = operation.clientId AND sequence < operation.sequence AND kind = 'create'`;
+  WHERE entityId = operation.clientId AND sequence < operation.sequence AND ${IS_UNDELIVERED_CREATE}`;
 
 /** Payload fields are extracted in SQL, so that no signature crosses into JavaScript. */
 function selectItemRows({ database }, { limit, offset }) {
@@ -39,7 +37,7 @@ function selectItemRows({ database }, { limit, offset }) {
          (SELECT kind FROM outbox WHERE entityId = operation.entityId AND kind = 'delete'), kind
        ) AS kind,
        max(nextAttemptAt, coalesce((SELECT nextAttemptAt ${CLIENT_CREATE}), 0)) AS nextAttemptAt,
-       EXISTS (SELECT 1 ${CLIENT_CREATE} AND state <> 'pending') AS hasStoppedClientCreate,
+       EXISTS (SELECT 1 ${CLIENT_CREATE} AND state <> 'pending') AS isBlockedByClient,
        coalesce(
          (SELECT name FROM clients WHERE id = operation.clientId),
          iif(entity = 'client', payload ->> 'name', payload ->> 'snapshot' ->> '$.holder.name')
@@ -103,11 +101,7 @@ async function isCorrectable(store, { id, entity, clientId, state, lastError }) 
 }
 
 async function addDetails(store, item) {
-  if (item.state === 'pending') {
-    const isBlockedByClient =
-      item.hasStoppedClientCreate === 1 && (await hasUndeliveredCreate(store, item.clientId));
-    return { ...item, isBlockedByClient };
-  }
+  if (item.state === 'pending') return { ...item, isBlockedByClient: item.isBlockedByClient === 1 };
   if (item.kind === 'sign') return { ...item, contract: await getContract(store, item) };
   if (item.state === 'conflict') return { ...item, conflict: await getConflict(store, item) };
   return { ...item, isCorrectable: await isCorrectable(store, item) };

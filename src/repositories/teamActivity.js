@@ -24,23 +24,27 @@ function countEntriesByAuthor({ database }, { authorIds, period }) {
   );
 }
 
+function countClientsByOwner({ database }) {
+  return database.selectAll(
+    'SELECT ownerId, count(*) AS clientCount FROM clients WHERE deleted = 0 GROUP BY ownerId',
+  );
+}
+
 async function listMemberActivity(store, month) {
   const period = getPeriod('month', month);
   const members = await listTeamMembers(store);
   const authorIds = members.map((member) => member.id);
-  const figures = [
-    ...(await countEntriesByAuthor(store, { authorIds, period })),
-    ...(await summarizeClosedSalesByOwner(store, period)),
-    ...(await store.database.selectAll(
-      'SELECT ownerId, count(*) AS clientCount FROM clients WHERE deleted = 0 GROUP BY ownerId',
-    )),
-  ];
+  const rowLists = await Promise.all([
+    countEntriesByAuthor(store, { authorIds, period }),
+    summarizeClosedSalesByOwner(store, period),
+    countClientsByOwner(store),
+  ]);
   const staleBefore = new Date(getCurrentTimeMs(store) - STALE_SYNC_MS).toISOString();
   return members.map((member) =>
     Object.assign(
       { ...member, ...EMPTY_TOTALS, clientCount: 0 },
       { isSyncStale: (member.lastSyncAt ?? '') < staleBefore },
-      ...figures.filter(({ ownerId }) => ownerId === member.id),
+      ...rowLists.map((rows) => rows.find(({ ownerId }) => ownerId === member.id)),
     ),
   );
 }

@@ -27,7 +27,12 @@ function ActionTile({ icon, label, isPrimary, isLoading, onPress }) {
       ) : (
         <Icon name={icon} color={isPrimary ? 'onPrimary' : 'primary'} />
       )}
-      <Text weight="semibold" color={isPrimary ? 'onPrimary' : 'onSurface'} align="center">
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={isPrimary ? 'onPrimary' : 'onSurface'}
+        align="center"
+      >
         {label}
       </Text>
     </Card>

@@ -12,7 +12,7 @@ import { useTranslation } from '@hooks/useTranslation';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@themes/metrics';
 
 // The screen width that each column needs for the longest status name, at the default text size.
-const WIDTH_PER_COLUMN = 90;
+const WIDTH_PER_COLUMN = 93;
 
 function StatusDistribution({ statusCounts }) {
   const styles = useStyles(createStyles);

@@ -43,7 +43,11 @@ export function ReassignAllButton({ member }) {
       {isSheetOpen && (
         <OptionSheet
           title={t('team.reassign.chooseOwner')}
-          options={candidates.map(({ id, name }) => ({ value: id, label: name }))}
+          options={candidates.map(({ id, name }) => ({
+            value: id,
+            label: name,
+            icon: 'account-outline',
+          }))}
           onSelect={reassignClients}
           onClose={() => setIsSheetOpen(false)}
         />

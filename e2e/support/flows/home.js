@@ -1,0 +1,11 @@
+/** Waits on Home until a sync has succeeded and none is running. */
+export async function waitForSync(page) {
+  await page.getByText(/^(Synced|Sincronizado) \d/).waitFor();
+  await page.getByText(/^(Online|Conectado)$/).waitFor();
+}
+
+/** Starts on any tab. */
+export async function openSyncCenter(page) {
+  await page.getByRole('tab', { name: /(Home|Início)$/ }).click();
+  await page.getByRole('button', { name: /^(Sync center|Sincronização): / }).click();
+}
