@@ -4,6 +4,7 @@ import { saveSimulation } from './simulations';
 import { runTransaction } from './transaction';
 
 async function findUnsignedSale(store, { clientId, simulationId, planId, previousSaleId }) {
+  // A unary plus disables that column's indexes, so SQLite uses the far more selective clientId.
   const clause = `WHERE clientId = ? AND simulationId = ? AND planId = ? AND +previousSaleId IS ?
     AND +status IN ('draft', 'proposal')`;
   const parameters = [clientId, simulationId, planId, previousSaleId];

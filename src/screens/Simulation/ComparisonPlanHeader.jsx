@@ -16,6 +16,7 @@ export function ComparisonPlanHeader({ quote, totalVariant, isOnlyPlan, isChosen
   const { haptics } = useServices();
   const { plan, isPriced, isCheapest } = quote;
   const price = describeQuotePrice(t, quote);
+  const hasRadioButton = isPriced && !(isOnlyPlan && isChosen);
   const totalColor = isCheapest ? 'success' : 'onSurface';
   const label = [plan.name, price, isCheapest && t('simulation.comparison.lowestPrice')];
 
@@ -34,7 +35,7 @@ export function ComparisonPlanHeader({ quote, totalVariant, isOnlyPlan, isChosen
       style={styles.header}
     >
       {!isPriced && <Icon name="alert-circle-outline" color="error" />}
-      {isPriced && !isOnlyPlan && (
+      {hasRadioButton && (
         <Icon
           name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
           color={isChosen ? 'primary' : 'outline'}

@@ -62,7 +62,7 @@ export function ComparisonRow({ label, labelDetail, cells }) {
     <View style={styles.row}>
       <View style={[styles.label, { width: `${100 / cells.length}%` }]}>
         <Text variant="footnote">{label}</Text>
-        {labelDetail ? <Text variant="footnote">{labelDetail}</Text> : null}
+        {labelDetail ? <Text variant="footnote">({labelDetail})</Text> : null}
       </View>
       <View style={styles.cells}>
         {cells.map((cell) => (
@@ -90,7 +90,7 @@ const createStyles = ({ colors }) => ({
     flexWrap: 'wrap',
     columnGap: spacing.xs,
     paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.xxs,
   },
   cells: { flexDirection: 'row' },
   cell: { flex: 1, paddingHorizontal: spacing.xs },
