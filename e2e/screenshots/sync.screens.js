@@ -81,14 +81,15 @@ test('a conflict and a superseded contract', async ({ page, server, captureScree
   await page.unrouteAll();
   await openSyncCenter(page);
   await clickButton(page, t('common.actions.syncNow'));
-  const resubmitButton = page.getByRole('button', { name: t('sync.contract.resubmit') });
-  await resubmitButton.waitFor();
+  await waitForSync(page);
+  await page.getByRole('button', { name: t('sync.catalog.refresh') }).scrollIntoViewIfNeeded();
   await captureScreen('sync-conflict');
 
   await clickButton(page, t('common.actions.back'));
   await captureScreen('home-sync-problems');
 
   await openSyncCenter(page);
-  await clickButton(page, t('sync.conflict.takeServer'));
+  await clickButton(page, t('sync.conflict.choose.server'));
+  await page.getByText(t('sync.conflict.changedOnBoth')).waitFor({ state: 'detached' });
   await captureScreen('sync-contract');
 });

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { countFollowUps, listFollowUpPreview, listFollowUps } from '@repositories/followUps';
 
 import { useClockValue } from './useClockValue';
-import { useLocalQuery, usePagedQuery } from './useLocalQuery';
+import { useFocusedQuery } from './useFocusedQuery';
+import { usePagedQuery } from './useLocalQuery';
 
 const MINUTE_MS = 60_000;
 
@@ -25,9 +26,9 @@ export function useFollowUps(group) {
 }
 
 export function useFollowUpPreview() {
-  return useReloadEveryMinute(useLocalQuery(['followUpPreview'], listFollowUpPreview));
+  return useReloadEveryMinute(useFocusedQuery(['followUpPreview'], listFollowUpPreview));
 }
 
 export function useFollowUpCounts() {
-  return useReloadEveryMinute(useLocalQuery(['followUpCounts'], countFollowUps));
+  return useReloadEveryMinute(useFocusedQuery(['followUpCounts'], countFollowUps));
 }

@@ -1,8 +1,8 @@
 import { useCurrentUser } from '@context/StoreContext';
 import { getHomeSummary } from '@repositories/homeSummary';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useFocusedQuery } from './useFocusedQuery';
 
 export function useHomeSummary() {
-  return useLocalQuery(['homeSummary', useCurrentUser().role], getHomeSummary);
+  return useFocusedQuery(['homeSummary', useCurrentUser().role], getHomeSummary);
 }

@@ -1,3 +1,4 @@
+import { useServices } from '@context/ServicesContext';
 import { resubmitSignedSale } from '@repositories/signedSales';
 import { listSyncItems, previewDiscard } from '@repositories/syncItems';
 import {
@@ -11,6 +12,8 @@ import { AppError } from '@services/errors';
 import { usePagedQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
 
+const DOUBLE_TAP_WINDOW_MS = 500;
+
 export function useSyncItems() {
   return usePagedQuery(['syncItems'], listSyncItems);
 }
@@ -23,8 +26,31 @@ export function useRetryAllRecords() {
   return useStoreAction(retryAllRecords);
 }
 
-export function useKeepLocalChanges() {
-  return useStoreAction(keepLocalChanges);
+/**
+ * One action for all conflicts on screen. A resolved card is replaced by the next one, so the action
+ * stays locked for DOUBLE_TAP_WINDOW_MS: otherwise a double tap would resolve both.
+ */
+export function useConflictResolution() {
+  const { clock } = useServices();
+  const { runAction, isRunning } = useStoreAction((store, { side, entityId, serverVersion }) =>
+    side === 'local'
+      ? keepLocalChanges(store, { entityId, serverVersion })
+      : discardChanges(store, entityId),
+  );
+
+  /** @param {'local' | 'server'} side The version that is kept. */
+  function resolveConflict({ id, conflict }, { side, onResolved }) {
+    const onSuccess = () => {
+      onResolved();
+      return new Promise((resolve) => clock.setTimeout(resolve, DOUBLE_TAP_WINDOW_MS));
+    };
+    return runAction(
+      { side, entityId: id, serverVersion: conflict.serverRecord?.version },
+      { onSuccess },
+    );
+  }
+
+  return { resolveConflict, isResolving: isRunning };
 }
 
 export function usePreviewDiscard() {

@@ -1,7 +1,13 @@
-/** Waits on Home until a sync has succeeded and none is running. */
+/** Waits on Home or in the Sync center until a sync has succeeded and none is running. */
 export async function waitForSync(page) {
-  await page.getByText(/^(Synced|Sincronizado) \d/).waitFor();
-  await page.getByText(/^(Online|Conectado)$/).waitFor();
+  await page
+    .getByText(/^(Synced|Sincronizado) \d/)
+    .filter({ visible: true })
+    .waitFor();
+  await page
+    .getByText(/^(Online|Conectado)$/)
+    .filter({ visible: true })
+    .waitFor();
 }
 
 /** Starts on any tab. */

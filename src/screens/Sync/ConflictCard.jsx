@@ -2,7 +2,6 @@ import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
 import { FieldComparison } from '@components/molecules/FieldComparison';
 import { useDateFormatters } from '@hooks/useDateFormatters';
-import { useDiscardChanges, useKeepLocalChanges } from '@hooks/useSyncCenter';
 import { useTeamMembers } from '@hooks/useTeamMembers';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
@@ -29,22 +28,14 @@ function FieldComparisons({ fields, conflict }) {
   ));
 }
 
-export function ConflictCard({ item }) {
+export function ConflictCard({ item, resolution }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const keepAction = useKeepLocalChanges();
-  const discardAction = useDiscardChanges();
-  const { id, kind, conflict } = item;
+  const { kind, conflict } = item;
 
-  function keepLocalVersion() {
-    keepAction.runAction(
-      { entityId: id, serverVersion: conflict.serverRecord?.version },
-      { onSuccess: () => showSuccess(t('sync.conflict.keptMine')) },
-    );
-  }
-
-  function takeServerVersion() {
-    discardAction.runAction(id, { onSuccess: () => showSuccess(t('sync.conflict.tookServer')) });
+  function chooseSide(side) {
+    const onResolved = () => showSuccess(t(`sync.conflict.resolved.${side}`));
+    resolution.resolveConflict(item, { side, onResolved });
   }
 
   return (
@@ -55,12 +46,15 @@ export function ConflictCard({ item }) {
       )}
       <FieldComparisons fields={conflict.serverOnlyFields} conflict={conflict} />
       <ProblemActions>
-        <Button variant="outlined" label={t('sync.conflict.keepMine')} onPress={keepLocalVersion} />
-        <Button
-          variant="outlined"
-          label={t('sync.conflict.takeServer')}
-          onPress={takeServerVersion}
-        />
+        {['local', 'server'].map((side) => (
+          <Button
+            key={side}
+            variant="outlined"
+            label={t(`sync.conflict.choose.${side}`)}
+            disabled={resolution.isResolving}
+            onPress={() => chooseSide(side)}
+          />
+        ))}
       </ProblemActions>
     </ProblemCard>
   );

@@ -4,7 +4,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { PagedList } from '@components/organisms/PagedList';
 import { SyncStatusBanner } from '@components/organisms/SyncStatusBanner';
 import { useManualSync } from '@hooks/useSync';
-import { useSyncItems } from '@hooks/useSyncCenter';
+import { useConflictResolution, useSyncItems } from '@hooks/useSyncCenter';
 import { useTranslation } from '@hooks/useTranslation';
 
 import { CatalogCard } from './CatalogCard';
@@ -18,11 +18,12 @@ export function SyncCenterScreen() {
   const { t } = useTranslation();
   const { syncNow, isRunning } = useManualSync();
   const query = useSyncItems();
+  const resolution = useConflictResolution();
 
   // The keys stop the list from recycling a card, with its running action, for another record.
   function renderItem(item, index) {
     if (item.contract) return <ContractCard key={item.id} item={item} />;
-    if (item.conflict) return <ConflictCard key={item.id} item={item} />;
+    if (item.conflict) return <ConflictCard key={item.id} item={item} resolution={resolution} />;
     if (item.state !== 'pending') return <FailureCard key={item.id} item={item} />;
     return (
       <QueuedRow

@@ -31,7 +31,7 @@ function CountTile({ name, count }) {
 /** The counts by state, why the last sync failed, and "Retry all". */
 export function SyncSummary() {
   const { t, translateError } = useTranslation();
-  const { isOnline, errorCode } = useSyncStatus();
+  const { isOnline, isSyncing, errorCode } = useSyncStatus();
   const { data: counts } = useUnsyncedCounts();
   const { runAction: retryAllRecords } = useRetryAllRecords();
   if (!counts) return null;
@@ -42,7 +42,7 @@ export function SyncSummary() {
           <CountTile key={name} name={name} count={counts[name]} />
         ))}
       </View>
-      {isOnline && errorCode && counts.failedCount === 0 && (
+      {isOnline && !isSyncing && errorCode && counts.failedCount === 0 && (
         <Notice tone="warning" message={translateError(errorCode)} />
       )}
       {counts.failedCount > 1 && (

@@ -37,6 +37,7 @@ export function ReassignAllButton({ member }) {
         variant="outlined"
         icon="account-switch-outline"
         label={t('team.reassign.action')}
+        disabled={candidates.length === 0}
         isLoading={isRunning}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { logContact, openClient } from '../../support/flows/clients';
 import { syncNow } from '../../support/flows/home';
 import { waitForSaleDetail } from '../../support/flows/sales';
-import { pressButton, pressText, waitUntilAbsent } from '../../support/interactions';
+import { openTab, pressButton, pressText, waitUntilAbsent } from '../../support/interactions';
 import { renderSignedInApp, renderSignedOutApp, restartApp, signIn } from '../../support/renderApp';
+import { syncApp } from '../../support/saleScenarios';
 import { limitToPath, respondWith } from '../../support/serverFaults';
 import { startTestServer } from '../../support/testServer';
 
@@ -37,6 +38,17 @@ describe('figures', () => {
     expect(await screen.findByText('2 sales')).toBeVisible();
     expect(screen.getByText('R$ 440,00 a month · 2 lives')).toBeVisible();
     expect(screen.getByLabelText('Sales over 6 weeks: 0, 0, 0, 0, 0, 2')).toBeVisible();
+  });
+
+  test('are current on return from another tab', async () => {
+    const app = await renderWithSales([null]);
+    await openTab('Settings');
+    app.server.insertSubmittedSale();
+    await syncApp(app);
+
+    await openTab('Home');
+
+    expect(await screen.findByText('2 sales')).toBeVisible();
   });
 
   test('a status count opens the sales with that status', async () => {

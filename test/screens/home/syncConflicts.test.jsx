@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { deleteClient } from '@repositories/clients';
 import { cancelSale } from '@repositories/sales';
@@ -6,7 +6,14 @@ import { cancelSale } from '@repositories/sales';
 import { openClient, saveForm } from '../../support/flows/clients';
 import { openSyncCenter } from '../../support/flows/home';
 import { openProposal, openSignaturePad, signOnPad } from '../../support/flows/sales';
-import { answerDialog, fillField, openTab, pressButton } from '../../support/interactions';
+import {
+  answerDialog,
+  fillField,
+  openTab,
+  pressButton,
+  pressElement,
+  waitUntilAbsent,
+} from '../../support/interactions';
 import { addProposal } from '../../support/localRecords';
 import { renderSignedInApp, restartApp } from '../../support/renderApp';
 import { renderAppWithSale, runOnSecondPhone } from '../../support/saleScenarios';
@@ -76,6 +83,29 @@ describe('changes to different fields', () => {
     await screen.findByText('Everything is synced');
     expect(findServerClient()).toMatchObject({ phone: '11900000177', postalCode: '13076000' });
   });
+});
+
+test('a double tap on "Take server" does not resolve the next conflict', async () => {
+  const server = await startTestServer();
+  const clients = ['Bruno Siqueira', 'Helena Prado'].map((name) => server.insertClient({ name }));
+  const { services, setOnline, selectRows } = await renderSignedInApp({ server });
+  await setOnline(false);
+  for (const client of clients) {
+    await openClient(client.name);
+    await editPhoneNumber();
+    server.updateClient(client.id, { number: '7' });
+  }
+  await setOnline(true);
+  await openSyncCenter();
+  await waitFor(() => expect(screen.queryAllByText('Take server').length).toBe(2));
+  // No timer fires between the two taps, however slow the test run is.
+  jest.spyOn(services.clock, 'setTimeout').mockReturnValue(0);
+
+  await pressElement(screen.getAllByText('Take server')[0]);
+  await waitUntilAbsent(() => screen.queryByText('Bruno Siqueira'));
+  await pressElement(screen.getByText('Take server'));
+
+  expect(selectRows('SELECT entityId FROM outbox')).toEqual([{ entityId: clients[1].id }]);
 });
 
 describe('a deletion on one side', () => {
