@@ -4,6 +4,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const globals = require('globals');
 
+const benchPackage = require('./bench/package.json');
+
 const TOOLING = {
   regex: '(^|/)(dev|test|e2e|bench)/',
   message: 'Product code must not import development or test code.',
@@ -60,6 +62,13 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
     // These rules concern code that Metro bundles.
     rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['bench/**'],
+    // Only a benchmark run needs these packages, so they may not be installed.
+    rules: {
+      'import/no-unresolved': ['error', { ignore: Object.keys(benchPackage.dependencies) }],
+    },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   {
