@@ -11,6 +11,7 @@ import {
   pickFollowUp,
   saveForm,
 } from '../support/flows/clients.js';
+import { comparePlans, enterAges } from '../support/flows/simulation.js';
 import { restartApp, signIn } from '../support/signIn.js';
 import { test } from './fixtures.js';
 
@@ -155,4 +156,19 @@ test('clients: supervisor', async ({ page, openApp, server, captureScreen, t }) 
   await pressControl(page, 'button', t('common.actions.save'));
   await page.getByText(t('clients.concurrentEdit.title')).waitFor();
   await captureScreen('client-form-concurrent-edit');
+});
+
+test('clients: quote registration', async ({ page, openApp, captureScreen, t }) => {
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.newRep);
+  await pressControl(page, 'tab', t('common.tabs.simulate'));
+  await enterAges(page, [38, 7, 3]);
+  await comparePlans(page, 'Vida Plena');
+  await pressControl(page, 'button', t('simulation.quote.register'));
+  await fillClientForm(page);
+  await captureScreen('client-form-quote');
+
+  await saveForm(page);
+  await fillDependentForm(page, { birthDate: '2015-05-20' });
+  await captureScreen('dependent-form-quote');
 });

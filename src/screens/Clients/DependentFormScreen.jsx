@@ -5,7 +5,7 @@ import { ChoiceField } from '@components/forms/ChoiceField';
 import { FormLayout } from '@components/forms/FormLayout';
 import { InputField } from '@components/forms/InputField';
 import { taxIdMask } from '@components/forms/masks';
-import { AppBar, AppBarAccessory } from '@components/molecules/AppBar';
+import { AppBar } from '@components/molecules/AppBar';
 import { QueryBoundary } from '@components/molecules/QueryBoundary';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useConfirmation } from '@context/ConfirmationContext';
@@ -13,10 +13,10 @@ import { useDependentForm, useDependentFormSource } from '@hooks/forms/useDepend
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { AppBarButton } from './AppBarButton';
 import { BirthDateField } from './form/BirthDateField';
 import { buildFieldLabels } from './form/fieldLabels';
 import { describeQuoteStep, getNextQuoteRoute } from './form/quoteRegistration';
+import { SkipButton } from './form/SkipButton';
 
 const FIELD_ORDER = ['name', 'birthDate', 'taxId', 'relationship'];
 
@@ -87,13 +87,7 @@ export function DependentFormScreen({ navigation, route }) {
       <AppBar
         title={dependentId ? t('clients.dependent.editTitle') : t('clients.dependent.newTitle')}
         subtitle={quote ? describeQuoteStep(t, quote, personIndex) : query.data?.clientName}
-        actions={
-          quote && (
-            <AppBarAccessory>
-              <AppBarButton label={t('clients.quote.skip')} onPress={openNextQuoteStep} />
-            </AppBarAccessory>
-          )
-        }
+        actions={quote && <SkipButton onPress={openNextQuoteStep} />}
       />
       <QueryBoundary query={query}>
         {(source) => (

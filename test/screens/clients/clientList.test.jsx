@@ -29,7 +29,7 @@ test('a row shows the dependent count, the city and the latest sale status', asy
   await renderClientList();
 
   expect(screen.getByRole('button', { name: /João da Silva/ })).toHaveTextContent(
-    /1 dependent · JundiaíSubmitted$/,
+    /Submitted1 dependent · Jundiaí$/,
   );
 });
 

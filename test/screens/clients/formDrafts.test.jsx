@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
+import { installBackButton } from '../../support/backButton';
 import { createFaultySqlite } from '../../support/faultySqlite';
 import {
   openClient,
@@ -117,6 +118,15 @@ test('the iOS swipe asks before it closes a changed form', async () => {
   await fireEventAsync(nativeScreen, 'nativeDismissCancelled', {
     nativeEvent: { dismissCount: 1 },
   });
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test("Android's back button asks before it closes a changed form", async () => {
+  const pressBackButton = installBackButton();
+  await renderChangedForm();
+
+  await pressBackButton();
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

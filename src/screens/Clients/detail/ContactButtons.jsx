@@ -8,7 +8,7 @@ import { useContactActions } from '@hooks/useContactActions';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
-import { AppBarButton } from '../AppBarButton';
+import { AppBarButton } from './AppBarButton';
 
 const MESSAGE_OPTIONS = [
   { value: 'whatsApp', label: 'WhatsApp', icon: 'whatsapp' },

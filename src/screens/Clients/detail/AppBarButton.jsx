@@ -9,7 +9,7 @@ export function AppBarButton({ icon, label, ...touchableProps }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      {icon && <Icon name={icon} size={18} color="onAppBar" />}
+      <Icon name={icon} size={18} color="onAppBar" />
       <Text variant="caption" weight="semibold" color="onAppBar">
         {label}
       </Text>
