@@ -35,7 +35,7 @@ function SuccessHeader({ snapshot }) {
         {snapshot.holder.name}
       </Text>
       <Text color="onAppBarVariant" align="center">
-        {describeOffer({ t, formatDate }, snapshot)}
+        {describeOffer({ t, formatDate }, snapshot, '\n')}
       </Text>
     </View>
   );

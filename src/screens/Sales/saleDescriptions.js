@@ -6,14 +6,15 @@ export function describeBeneficiary(t, { relationship, age }) {
   return joinPhrases(t(`common.relationship.${relationship}`), t('common.age', { count: age }));
 }
 
-/** "Essencial · 3 lives · R$ 812,40 a month from 1 February 2027" */
-export function describeOffer({ t, formatDate }, snapshot) {
-  return joinPhrases(
+/** "Essencial · 3 lives", then `separator`, then "R$ 812,40 a month from 1 February 2027". */
+export function describeOffer({ t, formatDate }, snapshot, separator = ' · ') {
+  const plan = joinPhrases(
     snapshot.plan.name,
     t('common.beneficiaryCount', { count: snapshot.beneficiaries.length }),
-    t('sales.totalFromDate', {
-      total: formatMoney(snapshot.monthlyTotalCents),
-      date: formatDate(snapshot.startDate),
-    }),
   );
+  const price = t('sales.totalFromDate', {
+    total: formatMoney(snapshot.monthlyTotalCents),
+    date: formatDate(snapshot.startDate),
+  });
+  return plan + separator + price;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFirstName } from '@soleira/domain';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@components/atoms/Button';
@@ -24,6 +24,9 @@ export function SignaturePad({ sale, snapshot }) {
   const { formatDate } = useDateFormatters();
   const navigation = useNavigation();
   const isLandscape = useLandscape();
+  // Tablets and split-screen windows can ignore the orientation lock.
+  const { width, height } = useWindowDimensions();
+  const isPortraitWindow = height > width;
   const { canvasRef, canvasKey, errorMessage, isSaving, addStroke, clearInk, submitSignature } =
     useSignaturePad(sale);
   return (
@@ -51,13 +54,15 @@ export function SignaturePad({ sale, snapshot }) {
           </Text>
         </View>
       </View>
-      <SignatureCanvas
-        key={canvasKey}
-        canvasRef={canvasRef}
-        isEnabled={!isSaving}
-        onStrokeEnd={addStroke}
-      />
-      <View style={styles.footer}>
+      <View style={isPortraitWindow ? styles.portraitCanvas : styles.fill}>
+        <SignatureCanvas
+          key={canvasKey}
+          canvasRef={canvasRef}
+          isEnabled={!isSaving}
+          onStrokeEnd={addStroke}
+        />
+      </View>
+      <View style={isPortraitWindow ? styles.portraitFooter : styles.footer}>
         <Button
           variant="outlined"
           icon="eraser"
@@ -69,7 +74,7 @@ export function SignaturePad({ sale, snapshot }) {
           variant="caption"
           weight={errorMessage ? 'semibold' : 'regular'}
           color={errorMessage ? 'error' : 'onSurfaceVariant'}
-          style={styles.fill}
+          style={isPortraitWindow ? styles.portraitMessage : styles.fill}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {errorMessage ?? t('sales.signature.consent')}
@@ -85,4 +90,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  portraitCanvas: { aspectRatio: 3 / 2, marginVertical: 'auto' },
+  portraitFooter: { gap: spacing.md },
+  portraitMessage: { minHeight: 40, textAlign: 'center' },
 });
