@@ -1,7 +1,7 @@
 import { formatComparisonText, renderComparisonHtml } from '@soleira/domain/documents';
 
 import { useStore } from '@context/StoreContext';
-import { getClientDirectory } from '@repositories/documentFiles';
+import { getClientDirectory, QUICK_QUOTE_DIRECTORY_NAME } from '@repositories/documentFiles';
 
 import { useAction } from './useAction';
 import { useTranslation } from './useTranslation';
@@ -15,9 +15,7 @@ export function useComparisonSharing(comparison) {
 
   async function createPdf() {
     const temporaryUri = await printer.createPdf(renderComparisonHtml(content));
-    // Stored documents belong to a client, so a quick quote's PDF stays in the print cache.
-    if (!comparison.clientId) return temporaryUri;
-    const directory = getClientDirectory(store, comparison.clientId);
+    const directory = getClientDirectory(store, comparison.clientId ?? QUICK_QUOTE_DIRECTORY_NAME);
     const relativePath = `${directory}/${t('simulation.share.fileName')}.pdf`;
     await files.moveFile(temporaryUri, relativePath);
     return files.getUri(relativePath);

@@ -111,7 +111,10 @@ describe('selection', () => {
     await pressButton('PDF');
 
     await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
-    expect(services.sharing.sharedFiles[0].html).toContain('256,00');
+    expect(services.sharing.sharedFiles[0]).toMatchObject({
+      uri: expect.stringMatching(/Plan-comparison\.pdf$/),
+      html: expect.stringContaining('256,00'),
+    });
   });
 });
 
