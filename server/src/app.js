@@ -22,13 +22,15 @@ export function createApp({ database, mailer, clock, config, logger = createLogg
   const context = { database, mailer, clock, config, logger, ...limiters };
   const app = express();
   app.set('etag', false);
+  app.disable('x-powered-by');
   app.set('trust proxy', config.trustedProxies);
-  app.use(compression());
-  app.use(helmet());
-  app.get('/', (_request, response) => response.redirect('/admin'));
-  app.use('/assets', createAssetRouter());
-  app.use('/admin', createAdminRouter(context));
-  app.use('/password', createPasswordRouter(context));
+  // Most sync responses are smaller than this, and not worth a compressor's 256 KB of state.
+  app.use(compression({ threshold: '4kb' }));
+  const setBrowserHeaders = helmet();
+  app.get('/', setBrowserHeaders, (_request, response) => response.redirect('/admin'));
+  app.use('/assets', setBrowserHeaders, createAssetRouter());
+  app.use('/admin', setBrowserHeaders, createAdminRouter(context));
+  app.use('/password', setBrowserHeaders, createPasswordRouter(context));
   app.use(createApiRouter(context));
   app.use(createErrorHandler(logger));
   return app;

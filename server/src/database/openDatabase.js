@@ -13,6 +13,8 @@ export function openDatabase(databasePath, { fileMustExist = false } = {}) {
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     database.pragma('foreign_keys = ON');
+    // Otherwise a savepoint's journal spills to a temporary file after 64 KB.
+    database.pragma('temp_store = MEMORY');
     migrateDatabase(database);
     return database;
   } catch (cause) {

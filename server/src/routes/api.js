@@ -1,8 +1,10 @@
 import path from 'node:path';
 import express from 'express';
 import OpenApiValidator from 'express-openapi-validator';
+import helmet from 'helmet';
 import { requireBearerToken } from '../middleware/authentication.js';
 import { createAccountRouter } from './account.js';
+import { createCatalogDownloadRouter } from './catalog.js';
 import { createSalesRouter } from './sales.js';
 import { createSyncRouter } from './sync.js';
 
@@ -11,6 +13,8 @@ const PROTECTED_PATHS = ['/auth/logout', '/me', '/team', '/catalog', '/sync', '/
 
 export function createApiRouter(context) {
   const router = express.Router();
+  // Helmet's other headers concern documents in a browser, and would add 600 bytes to a response.
+  router.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   router.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
@@ -23,6 +27,11 @@ export function createApiRouter(context) {
   router.use(PROTECTED_PATHS, requireBearerToken(context));
   router.use(express.json({ limit: '2mb' }));
   router.use(OpenApiValidator.middleware({ apiSpec: API_SPEC_PATH, validateSecurity: false }));
-  router.use(createSyncRouter(context), createAccountRouter(context), createSalesRouter(context));
+  router.use(
+    createSyncRouter(context),
+    createCatalogDownloadRouter(context),
+    createAccountRouter(context),
+    createSalesRouter(context),
+  );
   return router;
 }

@@ -1,6 +1,6 @@
 import { Router } from 'express';
+import { createGroupCommit } from '../database/groupCommit.js';
 import { ApiError } from '../errors.js';
-import { findCatalogJson, getCurrentCatalogVersion } from '../repositories/catalogVersions.js';
 import { ensureEpoch } from '../services/sync/epoch.js';
 import { getChangesJson } from '../services/sync/pull.js';
 import { pushOperations } from '../services/sync/push.js';
@@ -8,6 +8,7 @@ import { pushOperations } from '../services/sync/push.js';
 export function createSyncRouter(context) {
   const router = Router();
   const epoch = ensureEpoch(context.database);
+  const runInGroupCommit = createGroupCommit(context.database);
 
   function checkEpoch(request, response, next) {
     response.set('Server-Epoch', epoch);
@@ -18,18 +19,13 @@ export function createSyncRouter(context) {
     next();
   }
 
-  router.post('/sync', checkEpoch, ({ user, body }, response) => {
-    response.json({ results: pushOperations(context, user, body.ops) });
+  router.post('/sync', checkEpoch, async ({ user, body }, response) => {
+    const results = await runInGroupCommit(() => pushOperations(context, user, body.ops));
+    response.json({ results });
   });
 
   router.get('/changes', checkEpoch, ({ user, query }, response) => {
     response.type('json').send(getChangesJson(context, user, query.since));
-  });
-
-  router.get('/catalog', ({ query }, response) => {
-    const catalogVersion = getCurrentCatalogVersion(context.database);
-    if (Number(query.since) === catalogVersion) response.sendStatus(204);
-    else response.type('json').send(findCatalogJson(context.database, catalogVersion));
   });
 
   return router;
