@@ -3,6 +3,8 @@ CREATE TABLE catalog_versions (
   publishedAt TEXT NOT NULL,
   -- NULL for the command line.
   publishedBy TEXT REFERENCES users (id),
+  planCount INTEGER NOT NULL,
+  regionCount INTEGER NOT NULL,
   -- The JSON body of GET /catalog.
   content TEXT NOT NULL
 ) STRICT;

@@ -1,6 +1,11 @@
-import { getStatement } from '../database/statements.js';
+import { LRUCache } from 'lru-cache';
+import { getStatement, memoizeByConnection } from '../database/statements.js';
 
 const EMPTY_CATALOG = { catalogVersion: 0, regions: [], plans: [], priceBands: [] };
+
+// Phones that have been offline still sign on the versions just before the current one.
+const CACHED_VERSION_COUNT = 3;
+const getCatalogCache = memoizeByConnection(() => new LRUCache({ max: CACHED_VERSION_COUNT }));
 
 /** Returns 0 before the first publication. */
 export function getCurrentCatalogVersion(database) {
@@ -14,9 +19,18 @@ export function findCatalogJson(database, catalogVersion) {
   return getStatement(database, sql).pluck().get(catalogVersion) ?? null;
 }
 
+/** The result is cached and shared, so callers must not modify it. */
 export function findCatalog(database, catalogVersion) {
-  const json = findCatalogJson(database, catalogVersion);
-  return json === null ? null : JSON.parse(json);
+  if (catalogVersion === 0) return EMPTY_CATALOG;
+  const sql = 'SELECT publishedAt FROM catalog_versions WHERE catalogVersion = ?';
+  const publishedAt = getStatement(database, sql).pluck().get(catalogVersion);
+  if (!publishedAt) return null;
+
+  // A publication that was rolled back leaves its version number free for the next one.
+  const key = `${catalogVersion} ${publishedAt}`;
+  const cache = getCatalogCache(database);
+  if (!cache.has(key)) cache.set(key, JSON.parse(findCatalogJson(database, catalogVersion)));
+  return cache.get(key);
 }
 
 export function getCurrentCatalog(database) {
@@ -24,17 +38,18 @@ export function getCurrentCatalog(database) {
 }
 
 export function insertCatalogVersion(database, { catalog, publishedAt, publishedBy }) {
+  const { catalogVersion, plans, regions } = catalog;
+  const content = JSON.stringify(catalog);
   getStatement(
     database,
-    `INSERT INTO catalog_versions (catalogVersion, publishedAt, publishedBy, content)
-     VALUES (?, ?, ?, ?)`,
-  ).run(catalog.catalogVersion, publishedAt, publishedBy, JSON.stringify(catalog));
+    `INSERT INTO catalog_versions
+       (catalogVersion, publishedAt, publishedBy, planCount, regionCount, content)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+  ).run(catalogVersion, publishedAt, publishedBy, plans.length, regions.length, content);
 }
 
 const SELECT_PUBLICATIONS = `
-  SELECT catalogVersion, publishedAt, users.name AS publisherName,
-    json_array_length(content, '$.plans') AS planCount,
-    json_array_length(content, '$.regions') AS regionCount
+  SELECT catalogVersion, publishedAt, users.name AS publisherName, planCount, regionCount
   FROM catalog_versions LEFT JOIN users ON users.id = publishedBy`;
 
 export function listPublications(database, { limit, offset }) {

@@ -19,9 +19,16 @@ import {
   listParentKeys,
 } from './entries.js';
 
+const entriesByCatalog = new WeakMap();
+
+function getPublishedEntries(catalog) {
+  if (!entriesByCatalog.has(catalog)) entriesByCatalog.set(catalog, convertToEntries(catalog));
+  return entriesByCatalog.get(catalog);
+}
+
 export function loadDraft(database) {
   const catalog = getCurrentCatalog(database);
-  const publishedEntries = convertToEntries(catalog);
+  const publishedEntries = getPublishedEntries(catalog);
   const changes = listDraftChanges(database);
   const updates = changes.map(({ key, value }) => [key, value]);
   return {

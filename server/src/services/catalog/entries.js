@@ -2,6 +2,7 @@
 // table is `{ planId, region, bands }`.
 import { createHash } from 'node:crypto';
 import { pickFields } from '@soleira/domain';
+import isDeepEqual from 'fast-deep-equal';
 
 export const PLAN_FIELDS = [
   'name',
@@ -30,7 +31,7 @@ export function listEntries(entries, kind) {
   return [...entries].filter(([key]) => getEntryKind(key) === kind).map(([, value]) => value);
 }
 
-/** Fixes the order of the fields, on which `isSameValue` depends. */
+/** Fixes the order of the fields, on which `calculateRevision` depends. */
 export function buildPlanEntry(plan) {
   return pickFields(plan, ['id', ...PLAN_FIELDS]);
 }
@@ -45,7 +46,7 @@ export function listParentKeys(priceTable) {
 }
 
 export function isSameValue(first = null, second = null) {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
+  return isDeepEqual(first, second);
 }
 
 /** A form sends back the revision of what it showed, so that a concurrent edit is detected. */

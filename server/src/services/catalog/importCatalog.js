@@ -13,7 +13,7 @@ import {
   listEntries,
 } from './entries.js';
 import { createPlanId, createRegionCode, getPlanIdentity, getRegionIdentity } from './identity.js';
-import { parseCatalogFile } from './parsing/catalogFile.js';
+import { parseCatalogFileInWorker } from './parsing/parseInWorker.js';
 import { assertWarningsAccepted, publishCatalog } from './publish.js';
 
 const FIELDS_REQUIRED_IN_NEW_PLAN = ['waitingDays', 'networkSize'];
@@ -80,7 +80,7 @@ function buildUpdates(filePlans, { draft, targetEntries, defaultTerms }) {
 export async function importCatalog(context, actor, input) {
   const { content, fileName, publish, acceptWarnings, overwriteRevision } = input;
   const { database } = context;
-  const { plans, summary } = await parseCatalogFile(content);
+  const { plans, summary } = await parseCatalogFileInWorker(content);
   return runWithDraft(database, (draft) => {
     const targetEntries = publish ? draft.publishedEntries : draft.entries;
     const defaultTerms = getDefaultTerms(database);

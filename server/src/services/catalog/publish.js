@@ -1,3 +1,4 @@
+import { deleteAllDraftChanges } from '../../repositories/catalogDraft.js';
 import { findCatalog, insertCatalogVersion } from '../../repositories/catalogVersions.js';
 import { recordAudit } from '../audit.js';
 import { assertNoIssues, CatalogError } from './CatalogError.js';
@@ -50,6 +51,7 @@ export function publishDraft(context, actor, { revision, acceptWarnings }) {
     const review = reviewDraft(draft);
     assertNoIssues(review.blockingIssues);
     assertPublishable(review, acceptWarnings);
+    deleteAllDraftChanges(context.database);
     return publishCatalog(context, actor, convertToCatalog(draft.entries));
   });
 }
