@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useServices } from '@context/ServicesContext';
 import { useStore } from '@context/StoreContext';
-import { getCachedCatalog } from '@repositories/catalogCache';
+import { getCatalog } from '@repositories/catalog';
 import { getLastRegion, saveLastRegion } from '@repositories/regions';
 import { getPricingInputs } from '@repositories/savedSimulations';
 
@@ -22,7 +22,7 @@ export function useSimulationInputs(clientId) {
 
 export function useQuoteInputs() {
   return useLocalQuery(['quoteInputs'], async (store) => ({
-    catalog: await getCachedCatalog(store),
+    catalog: await getCatalog(store),
     lastRegion: await getLastRegion(store),
   }));
 }

@@ -3,9 +3,20 @@ import { getCurrentInstant } from './time';
 
 const EMPTY_CATALOG = { catalogVersion: 0, regions: [], plans: [], priceBands: [] };
 
-/** Returns an empty catalogue, with version 0, before the first download. */
+// Queries run again after every commit, and a large catalogue is megabytes of JSON to parse.
+let cachedDownload = null;
+
+/**
+ * Returns an empty catalogue, with version 0, before the first download. The result is shared, so
+ * callers must not modify it.
+ */
 export async function getCatalog(store) {
-  return (await getSetting(store, 'catalog')) ?? EMPTY_CATALOG;
+  const downloadId = await getSetting(store, 'catalogDownloadId');
+  if (downloadId === null) return EMPTY_CATALOG;
+  if (cachedDownload?.downloadId !== downloadId) {
+    cachedDownload = { downloadId, catalog: await getSetting(store, 'catalog') };
+  }
+  return cachedDownload.catalog;
 }
 
 /**
@@ -23,7 +34,8 @@ export function saveCatalog(store, catalog) {
     planCount: catalog.plans.filter((plan) => plan.active).length,
     checkedAt: getCurrentInstant(store),
   };
-  return saveSettings(store, { catalog, catalogSummary });
+  const catalogDownloadId = store.services.crypto.createUuid();
+  return saveSettings(store, { catalog, catalogSummary, catalogDownloadId });
 }
 
 export function markCatalogChecked(store, summary) {

@@ -1,6 +1,6 @@
 import { listUnnamedBeneficiaries, quoteSelection } from '@soleira/domain';
 
-import { getCachedCatalog } from './catalogCache';
+import { getCatalog } from './catalog';
 import { findRecord, getRecord } from './records';
 import {
   checkSimulation,
@@ -25,7 +25,7 @@ function buildComparison(store, selection, inputs) {
 /** Prices a quick quote. */
 export async function getQuoteComparison(store, { ages, region, planIds }) {
   const inputs = {
-    catalog: await getCachedCatalog(store),
+    catalog: await getCatalog(store),
     beneficiaries: listUnnamedBeneficiaries(ages),
   };
   return buildComparison(store, { region, planIds }, inputs);

@@ -1,6 +1,6 @@
 import { getOutdatedReason, isSameSelection, quoteSelection } from '@soleira/domain';
 
-import { getCachedCatalog } from './catalogCache';
+import { getCatalog } from './catalog';
 import { getFamily } from './dependents';
 import { selectRecords } from './records';
 
@@ -15,7 +15,7 @@ import { selectRecords } from './records';
 /** Returns the catalogue, the client, and the client's beneficiaries with today's ages. */
 export async function getPricingInputs(store, clientId) {
   const { client, beneficiaries } = await getFamily(store, clientId);
-  return { client, beneficiaries, catalog: await getCachedCatalog(store) };
+  return { client, beneficiaries, catalog: await getCatalog(store) };
 }
 
 export function findRegionName(catalog, region) {
