@@ -1,6 +1,16 @@
+import { formatMoney } from '@soleira/domain';
+
 /** Joins the parts of a subtitle, skipping absent ones. */
 export function joinPhrases(...phrases) {
   return phrases.filter(Boolean).join(' · ');
+}
+
+export function describeMonthlyTotal(t, totalCents) {
+  return `${formatMoney(totalCents)} ${t('common.perMonth')}`;
+}
+
+export function describeBeneficiary(t, { relationship, age }) {
+  return joinPhrases(t(`common.relationship.${relationship}`), t('common.age', { count: age }));
 }
 
 export function describePlan(t, { coverage, accommodation, coPay }) {
