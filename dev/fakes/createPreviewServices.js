@@ -1,6 +1,7 @@
 import { clock } from '@services/device/clock';
 import { crypto } from '@services/device/crypto';
 import { locale } from '@services/device/locale';
+import { logger } from '@services/device/logger';
 import { preferences } from '@services/device/preferences';
 
 import { version } from '../../package.json';
@@ -42,6 +43,7 @@ export function createPreviewServices(searchParams) {
     network: createPreviewNetwork(),
     appState,
     locale,
+    logger,
     splashScreen: createCallRecorder(['hide']),
     files,
     printer,

@@ -1,20 +1,29 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createContext, use, useEffect, useMemo, useRef } from 'react';
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useMemo, useRef, useState } from 'react';
 
 import { useToday } from '@hooks/useToday';
+import { logUnexpectedError } from '@services/errors';
 
 const StoreContext = createContext(null);
 
 // Queries read SQLite, so they run offline. Nothing stays cached, so no screen opens on old prices.
 const QUERY_OPTIONS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 };
 
-function createQueryCache() {
-  const queryClient = new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } });
+function createQueryClient(services) {
+  const onError = (error, { queryKey }) =>
+    logUnexpectedError(services, `query ${queryKey[0]} failed`, error);
+  return new QueryClient({
+    queryCache: new QueryCache({ onError }),
+    defaultOptions: { queries: QUERY_OPTIONS },
+  });
+}
+
+/** Returns `refreshQueries`. Calls that arrive during a refresh share the one that follows it. */
+function createQueryRefresher(queryClient) {
   let isRefreshing = false;
   let isStale = false;
 
-  /** Calls that arrive during a refresh share the single refresh that follows it. */
-  async function refreshQueries() {
+  return async function refreshQueries() {
     isStale = true;
     if (isRefreshing) return;
     isRefreshing = true;
@@ -25,14 +34,13 @@ function createQueryCache() {
       await queryClient.invalidateQueries();
     }
     isRefreshing = false;
-  }
-
-  return { queryClient, refreshQueries };
+  };
 }
 
 /** Provides the signed-in user's store, and reloads all queries after a commit or a date change. */
 export function StoreProvider({ store, user, children }) {
-  const { queryClient, refreshQueries } = useMemo(() => createQueryCache(), []);
+  const [queryClient] = useState(() => createQueryClient(store.services));
+  const [refreshQueries] = useState(() => createQueryRefresher(queryClient));
   const value = useMemo(() => ({ store, user }), [store, user]);
   const today = useToday();
   const queriedDate = useRef(today);

@@ -1,6 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useRef, useState } from 'react';
 
+import { useServices } from '@context/ServicesContext';
+import { logUnexpectedError } from '@services/errors';
+
 import { useToast } from './useToast';
 
 /**
@@ -10,22 +13,24 @@ import { useToast } from './useToast';
  * A double tap runs the action once: the second tap finds it running, or its screen already left.
  */
 export function useAction(performAction) {
+  const services = useServices();
   const navigation = use(NavigationContext);
   const { showError } = useToast();
   const [isRunning, setIsRunning] = useState(false);
-  const isLocked = useRef(false);
+  const isRunningRef = useRef(false);
 
   async function runAction(input, { onSuccess, onError = showError } = {}) {
-    if (isLocked.current || navigation?.isFocused() === false) return;
-    isLocked.current = true;
+    if (isRunningRef.current || navigation?.isFocused() === false) return;
+    isRunningRef.current = true;
     setIsRunning(true);
     try {
       const result = await performAction(input);
       await onSuccess?.(result);
     } catch (error) {
+      logUnexpectedError(services, 'user action failed', error);
       onError(error);
     } finally {
-      isLocked.current = false;
+      isRunningRef.current = false;
       setIsRunning(false);
     }
   }

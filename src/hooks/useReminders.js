@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@context/ServicesContext';
 import { listReminderFollowUps } from '@repositories/followUps';
+import { logUnexpectedError } from '@services/errors';
 
 import { useLocalQuery } from './useLocalQuery';
 import { useToast } from './useToast';
@@ -20,7 +21,7 @@ function buildReminder(t, { id, clientId, clientName, followUpAt }) {
 
 /** Keeps the phone's scheduled notifications equal to the open follow-ups in the database. */
 export function useReminderSchedule() {
-  const { notifications, appState } = useServices();
+  const services = useServices();
   const { t } = useTranslation();
   const { showErrorMessage } = useToast();
   // The query returns the same array while its content is equal, so most commits run no effect.
@@ -32,6 +33,7 @@ export function useReminderSchedule() {
 
   useEffect(() => {
     if (!reminders) return undefined;
+    const { notifications, appState } = services;
     let isCurrent = true;
     let appliedPermission = null;
 
@@ -43,7 +45,8 @@ export function useReminderSchedule() {
           channelName,
         });
         appliedPermission = permission;
-      } catch {
+      } catch (error) {
+        logUnexpectedError(services, 'reminder scheduling failed', error);
         if (isCurrent && reminders.length > 0) reportFailure();
       }
     }
@@ -55,7 +58,7 @@ export function useReminderSchedule() {
       isCurrent = false;
       unsubscribe();
     };
-  }, [reminders, channelName, notifications, appState]);
+  }, [reminders, channelName, services]);
 }
 
 /** Calls `onTap({ clientId })` once for a tapped reminder, deferring it until `isEnabled`. */

@@ -6,3 +6,8 @@ export class AppError extends Error {
     this.details = details;
   }
 }
+
+/** Logs `error` unless it is an AppError, because the user sees only a general message for it. */
+export function logUnexpectedError({ logger }, message, error) {
+  if (!(error instanceof AppError)) logger.logError(message, error);
+}

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@services/observable';
 
 export function createFakeAppState({ state = 'active' } = {}) {
   const emitter = createEmitter();

@@ -1,4 +1,4 @@
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '@services/observable';
 
 /** What the phone reports about its connection. It does not block HTTP requests. */
 export function createFakeNetwork({ isConnected = true } = {}) {

@@ -1,10 +1,9 @@
-import { createEmitter } from './createEmitter';
 import { createFakePermission } from './createFakePermission';
 
 /** A scheduled reminder counts as delivered once `clock` has passed its time. */
 export function createFakeNotifications({ clock, ...permissionOptions }) {
   const permission = createFakePermission(permissionOptions);
-  const taps = createEmitter();
+  let tapListener = null;
   let scheduledReminders = [];
   let deliveredReminders = [];
   let coldStartTap = null;
@@ -36,7 +35,10 @@ export function createFakeNotifications({ clock, ...permissionOptions }) {
     subscribeToTaps(listener) {
       if (coldStartTap) listener(coldStartTap);
       coldStartTap = null;
-      return taps.subscribe(listener);
+      tapListener = listener;
+      return () => {
+        tapListener = null;
+      };
     },
 
     getDelivered,
@@ -51,7 +53,7 @@ export function createFakeNotifications({ clock, ...permissionOptions }) {
       deliveredReminders = deliveredReminders.filter((candidate) => candidate !== reminder);
 
       const tap = { clientId: reminder.clientId };
-      if (taps.hasListeners()) taps.emit(tap);
+      if (tapListener) tapListener(tap);
       else coldStartTap = tap;
     },
   };

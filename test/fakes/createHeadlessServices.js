@@ -1,3 +1,5 @@
+import nodeAxios from 'axios/dist/node/axios.cjs';
+
 import { createCallRecorder } from './createCallRecorder';
 import { createFakeAppState } from './createFakeAppState';
 import { createFakeBiometrics } from './createFakeBiometrics';
@@ -6,6 +8,7 @@ import { createFakeCrypto } from './createFakeCrypto';
 import { createFakeFiles } from './createFakeFiles';
 import { createFakeLinking } from './createFakeLinking';
 import { createFakeLocation } from './createFakeLocation';
+import { createFakeLogger } from './createFakeLogger';
 import { createFakeNetwork } from './createFakeNetwork';
 import { createFakeNotifications } from './createFakeNotifications';
 import { createFakePrinter } from './createFakePrinter';
@@ -21,7 +24,8 @@ export function createHeadlessServices(overrides = {}) {
     // Port 0 accepts no connection: a test that needs a server passes its own `config`.
     config: { apiUrl: 'http://127.0.0.1:0', appVersion: '1.0.0' },
     clock,
-    httpAdapter: 'http',
+    // Under a phone preset `axios` resolves to a build that has no Node adapter.
+    httpAdapter: nodeAxios.getAdapter('http'),
     sqlite: createFakeSqlite(),
     crypto: createFakeCrypto(),
     secureStore: createFakeStorage(),
@@ -29,6 +33,7 @@ export function createHeadlessServices(overrides = {}) {
     network: createFakeNetwork(),
     appState: createFakeAppState(),
     locale: { getLanguageTags: () => ['en-US'] },
+    logger: createFakeLogger(),
     splashScreen: createCallRecorder(['hide']),
     files,
     printer: createFakePrinter({ files }),

@@ -1,25 +1,15 @@
 // Arranges sales for screen tests.
 import { waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../fakes/createFakeServices';
 import { addClient, addDependent } from './localRecords';
 import { renderSignedInApp } from './renderApp';
-import { buildServiceOverrides, openTestStore } from './testPhone';
+import { changeOnOtherPhone } from './syncScenarios';
 import { startTestServer } from './testServer';
-
-/** Runs `change` on a phone without screens, and syncs it. */
-export async function runOnSecondPhone(server, userName, change) {
-  const services = createFakeServices(buildServiceOverrides(server));
-  const store = await openTestStore(server, { user: server.users[userName], services });
-  const result = await change(store);
-  await store.syncEngine.syncNow();
-  return result;
-}
 
 /** Returns a server on which the rep has a sale of R$ 320,00 to Marina and Davi Albuquerque. */
 export async function startServerWithSale(addSale, dependentOverrides) {
   const server = await startTestServer();
-  const sale = await runOnSecondPhone(server, 'rep', async (store) => {
+  const sale = await changeOnOtherPhone(server, 'rep', async (store) => {
     const client = await addClient(store);
     await addDependent(store, client, dependentOverrides);
     return addSale(store, client);

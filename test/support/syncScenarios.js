@@ -62,7 +62,8 @@ export function editClient(store, client, changes) {
 export async function changeOnOtherPhone(server, userName, change) {
   const store = await openPhone(server, userName);
   const result = await change(store);
-  await store.syncEngine.syncNow();
+  const { errorCode } = await store.syncEngine.syncNow();
+  if (errorCode) throw new Error(`sync of ${userName}'s phone failed with ${errorCode}`);
   return result;
 }
 

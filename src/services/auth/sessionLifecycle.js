@@ -1,4 +1,4 @@
-import { AppError } from '../errors';
+import { AppError, logUnexpectedError } from '../errors';
 import { createObservableState } from '../observable';
 import { revokeToken } from './account';
 import { hasLocalData, prepareLocalData, runPendingDeletion, scheduleDeletion } from './localData';
@@ -32,6 +32,7 @@ export function createSessionLifecycle(services) {
     try {
       await runStep();
     } catch (error) {
+      logUnexpectedError(services, 'session step failed', error);
       const errorCode = error instanceof AppError ? error.code : 'database_unavailable';
       publishState('failed', { errorCode });
       await closeSession();

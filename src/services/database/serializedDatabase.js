@@ -1,3 +1,4 @@
+import { AppError } from '../errors';
 import { createEmitter } from '../observable';
 
 function createTransaction(connection) {
@@ -23,7 +24,7 @@ export function createSerializedDatabase(connection) {
   let isClosed = false;
 
   function enqueueTask(task) {
-    if (isClosed) return Promise.reject(new Error('database is closed'));
+    if (isClosed) return Promise.reject(new AppError('storage_error', 'database is closed'));
     const result = lastTask.then(task);
     lastTask = result.catch(() => {});
     return result;

@@ -10,6 +10,7 @@ import { haptics } from './haptics';
 import { linking } from './linking';
 import { locale } from './locale';
 import { location } from './location';
+import { logger } from './logger';
 import { network } from './network';
 import { notifications } from './notifications';
 import { orientation } from './orientation';
@@ -36,6 +37,7 @@ export const deviceServices = {
   linking,
   locale,
   location,
+  logger,
   network,
   notifications,
   orientation,

@@ -16,7 +16,8 @@ import {
 } from '../../support/interactions';
 import { addProposal } from '../../support/localRecords';
 import { renderSignedInApp, restartApp } from '../../support/renderApp';
-import { renderAppWithSale, runOnSecondPhone } from '../../support/saleScenarios';
+import { renderAppWithSale } from '../../support/saleScenarios';
+import { changeOnOtherPhone } from '../../support/syncScenarios';
 import { countServerRows, editClient } from '../../support/syncScenarios';
 import { startTestServer } from '../../support/testServer';
 
@@ -42,7 +43,7 @@ async function renderConflict({
   const server = await startTestServer();
   const client = server.insertClient();
   const { setOnline } = await renderSignedInApp({ server });
-  await runOnSecondPhone(server, 'supervisor', (store) => changeOnServer(store, client));
+  await changeOnOtherPhone(server, 'supervisor', (store) => changeOnServer(store, client));
   await setOnline(false);
   await openClient(client.name);
   await changeOnPhone();
@@ -54,7 +55,7 @@ async function renderConflict({
 
 async function renderSupersededContract() {
   const { server, services, sale, setOnline } = await renderAppWithSale(addProposal);
-  await runOnSecondPhone(server, 'supervisor', (store) => cancelSale(store, sale.id));
+  await changeOnOtherPhone(server, 'supervisor', (store) => cancelSale(store, sale.id));
   await setOnline(false);
   await openProposal();
   await openSignaturePad();

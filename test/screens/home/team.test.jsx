@@ -3,9 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { answerDialog, pressButton, pressText } from '../../support/interactions';
 import { addClient, addProposal } from '../../support/localRecords';
 import { renderSignedInApp } from '../../support/renderApp';
-import { runOnSecondPhone, startServerWithSale } from '../../support/saleScenarios';
+import { startServerWithSale } from '../../support/saleScenarios';
 import { getServerInstant, insertContact } from '../../support/serverHistory';
-import { DAY_MS } from '../../support/syncScenarios';
+import { changeOnOtherPhone, DAY_MS } from '../../support/syncScenarios';
 import { startTestServer } from '../../support/testServer';
 
 /** Renata sold to Helena this month, and Tiago sold twice to Bruno last month. */
@@ -61,7 +61,7 @@ test('switches to the previous month', async () => {
 test("downloads the members' last sync times when it opens", async () => {
   const server = await startTestServer();
   await renderSignedInApp({ server, user: server.users.supervisor });
-  await runOnSecondPhone(server, 'rep', addClient);
+  await changeOnOtherPhone(server, 'rep', addClient);
 
   await pressText('My team');
 

@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Keyboard } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
+import { installBackButton } from '../../support/backButton';
 import {
   createPin,
   enterPin,
@@ -88,17 +89,12 @@ describe('lock', () => {
   });
 
   test("keeps Android's back button from the screen behind it", async () => {
-    const handlers = new Set();
-    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, handler) => {
-      handlers.add(handler);
-      return { remove: () => handlers.delete(handler) };
-    });
+    const pressBackButton = installBackButton();
     const { services } = await renderSignedInApp();
     await openSignOut();
     await leaveAppFor(services, 5 * MINUTE_MS);
 
-    // Android calls the newest handler first, and stops at the first that returns true.
-    await act(async () => [...handlers].reverse().some((handler) => handler()));
+    await pressBackButton();
     await unlock();
 
     expect(screen.getByRole('button', { name: 'Sign out of this phone' })).toBeOnTheScreen();
