@@ -1,34 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { countFollowUps, listFollowUpPreview, listFollowUps } from '@repositories/followUps';
 
 import { useClockValue } from './useClockValue';
-import { useFocusedQuery } from './useFocusedQuery';
-import { usePagedQuery } from './useLocalQuery';
+import { useLocalQuery, usePagedQuery } from './useLocalQuery';
 
 const MINUTE_MS = 60_000;
 
 const getEpochMinute = (now) => Math.floor(now.getTime() / MINUTE_MS);
 
 /** A follow-up becomes overdue without a commit, so its queries also reload with the clock. */
-function useReloadEveryMinute(query) {
-  const { refetch } = query;
+function useReloadEveryMinute() {
+  const queryClient = useQueryClient();
   const epochMinute = useClockValue(getEpochMinute, MINUTE_MS / 4);
-  useEffect(() => void refetch({ cancelRefetch: false }), [epochMinute, refetch]);
-  return query;
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: ['followUps'] }, { cancelRefetch: false });
+  }, [epochMinute, queryClient]);
 }
 
 /** @param {'all' | 'overdue' | 'today' | 'upcoming'} group */
 export function useFollowUps(group) {
-  return useReloadEveryMinute(
-    usePagedQuery(['followUps', group], (store, page) => listFollowUps(store, { group, ...page })),
+  useReloadEveryMinute();
+  return usePagedQuery(['followUps', 'list', group], (store, page) =>
+    listFollowUps(store, { group, ...page }),
   );
 }
 
 export function useFollowUpPreview() {
-  return useReloadEveryMinute(useFocusedQuery(['followUpPreview'], listFollowUpPreview));
+  useReloadEveryMinute();
+  return useLocalQuery(['followUps', 'preview'], listFollowUpPreview);
 }
 
 export function useFollowUpCounts() {
-  return useReloadEveryMinute(useFocusedQuery(['followUpCounts'], countFollowUps));
+  useReloadEveryMinute();
+  return useLocalQuery(['followUps', 'counts'], countFollowUps);
 }

@@ -1,8 +1,8 @@
 import { useCurrentUser } from '@context/StoreContext';
 import { getHomeSummary } from '@repositories/homeSummary';
 
-import { useFocusedQuery } from './useFocusedQuery';
+import { useLocalQuery } from './useLocalQuery';
 
 export function useHomeSummary() {
-  return useFocusedQuery(['homeSummary', useCurrentUser().role], getHomeSummary);
+  return useLocalQuery(['homeSummary', useCurrentUser().role], getHomeSummary);
 }

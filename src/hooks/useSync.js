@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from '@context/StoreContext';
 import { countUnsyncedRecords } from '@repositories/outbox';
 import { getSetting } from '@repositories/settings';
+import { listUnsyncedContracts } from '@repositories/unsyncedContracts';
 
 import { useAction } from './useAction';
 import { useLocalQuery } from './useLocalQuery';
@@ -14,8 +15,18 @@ export function useSyncStatus() {
   return useSyncExternalStore(subscribe, getStatus);
 }
 
+/** Unlike `useSyncStatus`, it does not re-render its caller with each progress update. */
+export function useIsOnline() {
+  const { subscribe, getStatus } = useStore().syncEngine;
+  return useSyncExternalStore(subscribe, () => getStatus().isOnline);
+}
+
 export function useUnsyncedCounts() {
   return useLocalQuery(['unsyncedCounts'], countUnsyncedRecords);
+}
+
+export function useUnsyncedContracts() {
+  return useLocalQuery(['unsyncedContracts'], listUnsyncedContracts);
 }
 
 export function useLastSyncAt() {

@@ -8,7 +8,7 @@ import { refreshTeam } from '@sync/downloads';
 
 import { useLocalQuery, usePagedQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
-import { useLastSyncAt, useSyncStatus } from './useSync';
+import { useIsOnline, useLastSyncAt } from './useSync';
 
 const QUERY_OPTIONS = { placeholderData: keepPreviousData };
 
@@ -43,7 +43,7 @@ export function useReassignAllClients() {
 /** Downloads the members on mount and after each sync, because a pull does not carry them. */
 export function useTeamRefresh() {
   const store = useStore();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { data: lastSyncAt } = useLastSyncAt();
 
   useEffect(() => {

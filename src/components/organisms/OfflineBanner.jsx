@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
 import { useStyles } from '@hooks/useStyles';
-import { useSyncStatus } from '@hooks/useSync';
+import { useIsOnline } from '@hooks/useSync';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
@@ -11,7 +11,7 @@ import { spacing } from '@themes/metrics';
 export function OfflineBanner({ children }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
     <View aria-live="polite" style={styles.banner}>

@@ -9,9 +9,8 @@ import { useConfirmation } from '@context/ConfirmationContext';
 import { useSessionController } from '@context/SessionContext';
 import { useAction } from '@hooks/useAction';
 import { useDateFormatters } from '@hooks/useDateFormatters';
-import { useManualSync, useUnsyncedCounts } from '@hooks/useSync';
+import { useManualSync, useUnsyncedContracts, useUnsyncedCounts } from '@hooks/useSync';
 import { useTranslation } from '@hooks/useTranslation';
-import { useUnsyncedContracts } from '@hooks/useUnsyncedContracts';
 import { joinPhrases } from '@i18n/descriptions';
 
 function SyncedSignOut({ onSignOut }) {

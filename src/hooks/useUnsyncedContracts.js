@@ -1,7 +1,0 @@
-import { listUnsyncedContracts } from '@repositories/unsyncedContracts';
-
-import { useLocalQuery } from './useLocalQuery';
-
-export function useUnsyncedContracts() {
-  return useLocalQuery(['unsyncedContracts'], listUnsyncedContracts);
-}
