@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import http from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 
 const agent = new http.Agent({ keepAlive: true });
 
@@ -25,23 +27,16 @@ export const NETWORK_FAULTS = {
   captivePortal: () => ({ status: 200, headers: {}, data: '<html>Wi-Fi sign-in</html>' }),
 };
 
-function sendHttpRequest({ baseURL, url, params, method, headers, data }) {
+async function sendHttpRequest({ baseURL, url, params, method, headers, data }) {
   const query = params?.since ? `?since=${params.since}` : '';
   const options = { agent, method, headers: headers.toJSON() };
-  return new Promise((resolve, reject) => {
-    const request = http.request(baseURL + url + query, options, (response) => {
-      let body = '';
-      response.setEncoding('utf8').on('data', (chunk) => (body += chunk));
-      response.on('end', () =>
-        resolve({
-          status: response.statusCode,
-          headers: { ...response.headers },
-          data: body && JSON.parse(body),
-        }),
-      );
-    });
-    request.on('error', reject).end(data);
-  });
+  const [response] = await once(http.request(baseURL + url + query, options).end(data), 'response');
+  const body = await readText(response);
+  return {
+    status: response.statusCode,
+    headers: { ...response.headers },
+    data: body && JSON.parse(body),
+  };
 }
 
 async function deliverRequest(world, phone, request) {

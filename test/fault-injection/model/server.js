@@ -11,6 +11,7 @@ const { getStatement } = loadServerModule('server/src/database/statements.js');
 const { requireBearerToken } = loadServerModule('server/src/middleware/authentication.js');
 const { createErrorHandler } = loadServerModule('server/src/middleware/errorHandler.js');
 const { createAccountRouter } = loadServerModule('server/src/routes/account.js');
+const { createCatalogDownloadRouter } = loadServerModule('server/src/routes/catalog.js');
 const { createSalesRouter } = loadServerModule('server/src/routes/sales.js');
 const { createSyncRouter } = loadServerModule('server/src/routes/sync.js');
 const { createFixedClock, createTestContext, seedTestData } = loadServerModule(
@@ -26,6 +27,7 @@ function createSyncApp(context) {
     requireBearerToken(context),
     express.json({ limit: '2mb' }),
     createSyncRouter(context),
+    createCatalogDownloadRouter(context),
     createAccountRouter({ ...context, signInLimiters: [], resetLimiters: [] }),
     createSalesRouter(context),
     createErrorHandler(context.logger),
