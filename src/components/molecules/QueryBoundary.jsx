@@ -9,7 +9,7 @@ import { spacing } from '@themes/metrics';
 
 import { EmptyState } from './EmptyState';
 
-export function LoadingState() {
+function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (

@@ -40,11 +40,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 52,
     flexDirection: 'row',
+    // With large text, the action moves below the title.
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   body: { padding: spacing.lg, gap: spacing.md },
   bodyBelowTitle: { paddingTop: 0 },
 });

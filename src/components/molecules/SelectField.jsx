@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 import PickerSelect from 'react-native-picker-select';
 
 import { Icon } from '@components/atoms/Icon';
+import { useSession } from '@context/SessionContext';
 import { useTranslation } from '@hooks/useTranslation';
 
 import { TextField } from './TextField';
@@ -12,17 +13,22 @@ const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 const PICKER_STYLES = {
   viewContainer: FILL,
   headlessAndroidContainer: FILL,
+  // TalkBack skips a fully transparent view.
+  headlessAndroidPicker: { opacity: 0.01 },
   inputWeb: { ...FILL, opacity: 0 },
   chevronContainer: { display: 'none' },
   modalViewMiddle: { justifyContent: 'flex-end' },
+  modalViewMiddleDark: { justifyContent: 'flex-end' },
 };
 
 /** @param {{ value: string, label: string }[]} props.options `value` is '' until one is chosen. */
 export function SelectField({ label, options, value, error, onChange, style }) {
   const { t } = useTranslation();
   const { dark } = useTheme();
+  const { isLocked } = useSession();
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
-  const placeholder = selectedLabel ? {} : { label: t('common.selectPlaceholder'), value: '' };
+  // It stays after a choice, because removing it would shift the rows of the open iOS wheel.
+  const placeholder = { label: t('common.selectPlaceholder'), value: '' };
   return (
     <View style={style}>
       <View aria-hidden>
@@ -37,6 +43,8 @@ export function SelectField({ label, options, value, error, onChange, style }) {
         />
       </View>
       <PickerSelect
+        // Remounting closes the native picker, which the lock screen cannot cover.
+        key={isLocked}
         items={options}
         value={value}
         placeholder={placeholder}

@@ -1,17 +1,23 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
+import { PortalModal, PortalModalHost } from '@components/molecules/PortalModal';
 import { ConfirmationContext } from '@context/ConfirmationContext';
 import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
 import { radius, spacing } from '@themes/metrics';
 
+const MAX_DIALOG_WIDTH = 400;
+
 function ConfirmationDialog({ request, onAnswer }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  // On iOS, Paper applies `width` and `maxWidth` to different views, so the size is computed here.
+  const size = { width: Math.min(width * 0.88, MAX_DIALOG_WIDTH), maxHeight: height * 0.85 };
   const {
     title,
     message,
@@ -20,36 +26,31 @@ function ConfirmationDialog({ request, onAnswer }) {
     isDestructive,
   } = request;
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={t('common.actions.dismiss')}
-        contentContainerStyle={styles.dialog}
+    <PortalModal onClose={() => onAnswer(false)} contentContainerStyle={styles.dialog}>
+      <ScrollView
+        role="alertdialog"
+        aria-label={title}
+        testID="confirmation-dialog"
+        alwaysBounceVertical={false}
+        style={size}
+        contentContainerStyle={styles.content}
       >
-        <View
-          role="alertdialog"
-          aria-label={title}
-          testID="confirmation-dialog"
-          style={styles.content}
-        >
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <Text color="onSurfaceVariant">{message}</Text>
-          <View style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              isDestructive={isDestructive}
-              onPress={() => onAnswer(true)}
-            />
-            {cancelLabel && (
-              <Button variant="text" label={cancelLabel} onPress={() => onAnswer(false)} />
-            )}
-          </View>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant">{message}</Text>
+        <View style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            isDestructive={isDestructive}
+            onPress={() => onAnswer(true)}
+          />
+          {cancelLabel && (
+            <Button variant="text" label={cancelLabel} onPress={() => onAnswer(false)} />
+          )}
         </View>
-      </Modal>
-    </Portal>
+      </ScrollView>
+    </PortalModal>
   );
 }
 
@@ -68,18 +69,20 @@ export function ConfirmationProvider({ children }) {
 
   return (
     <ConfirmationContext value={askConfirmation}>
-      <Portal.Host>
+      <PortalModalHost>
         {children}
-        {request && <ConfirmationDialog request={request} onAnswer={handleAnswer} />}
-      </Portal.Host>
+        {request && (
+          <NavigationContext value={request.navigation}>
+            <ConfirmationDialog request={request} onAnswer={handleAnswer} />
+          </NavigationContext>
+        )}
+      </PortalModalHost>
     </ConfirmationContext>
   );
 }
 
 const createStyles = ({ colors }) => ({
   dialog: {
-    width: '88%',
-    maxWidth: 400,
     alignSelf: 'center',
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,

@@ -1,15 +1,28 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryBoundary } from '@components/molecules/QueryBoundary';
-import { ScrollContent } from '@components/molecules/ScrollContent';
 import { spacing } from '@themes/metrics';
 
 import { SyncRefreshControl } from './SyncRefreshControl';
 
 function RowGap() {
   return <View style={styles.gap} />;
+}
+
+/** FlashList reports the end once, so the request stays pending while a reload delays or cancels it. */
+function useNextPageRequest(query) {
+  const { data: rows, isEnabled, isSuccess, isFetching, hasNextPage, fetchNextPage } = query;
+  const [rowCountAtRequest, setRowCountAtRequest] = useState(null);
+  const canFetch = isEnabled && isSuccess && !isFetching && hasNextPage;
+
+  useEffect(() => {
+    if (canFetch && rows.length === rowCountAtRequest) fetchNextPage({ cancelRefetch: false });
+  });
+
+  return () => setRowCountAtRequest(rows.length);
 }
 
 /**
@@ -26,46 +39,36 @@ export function PagedList({
   ...listProps
 }) {
   const insets = useSafeAreaInsets();
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
-  }
-
+  const requestNextPage = useNextPageRequest(query);
   return (
     <QueryBoundary query={query}>
-      {(rows) =>
-        rows.length === 0 ? (
-          <ScrollContent refreshControl={<SyncRefreshControl />} contentStyle={styles.content}>
-            {header}
-            {emptyState}
-          </ScrollContent>
-        ) : (
-          <FlashList
-            data={rows}
-            keyExtractor={(row) => row.id}
-            renderItem={({ item, index }) => renderRow(item, index)}
-            ListHeaderComponent={<View style={styles.header}>{header}</View>}
-            ItemSeparatorComponent={RowGap}
-            onEndReached={loadNextPage}
-            onEndReachedThreshold={1}
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={<SyncRefreshControl />}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={{
-              ...styles.content,
-              paddingBottom: insets.bottom + spacing.lg + bottomClearance,
-            }}
-            {...listProps}
-          />
-        )
-      }
+      {(rows) => (
+        <FlashList
+          data={rows}
+          keyExtractor={(row) => row.id}
+          renderItem={({ item, index }) => renderRow(item, index)}
+          ListHeaderComponent={<View style={styles.header}>{header}</View>}
+          ListEmptyComponent={emptyState}
+          ItemSeparatorComponent={RowGap}
+          onEndReached={requestNextPage}
+          onEndReachedThreshold={1}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={<SyncRefreshControl />}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{
+            ...styles.content,
+            paddingBottom: insets.bottom + spacing.lg + bottomClearance,
+          }}
+          {...listProps}
+        />
+      )}
     </QueryBoundary>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { paddingBottom: spacing.sm },
   gap: { height: spacing.sm },
 });

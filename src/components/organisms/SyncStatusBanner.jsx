@@ -1,21 +1,19 @@
 import { toCalendarDate } from '@soleira/domain';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { Icon } from '@components/atoms/Icon';
 import { ProportionBar } from '@components/atoms/ProportionBar';
 import { Text } from '@components/atoms/Text';
+import { Banner } from '@components/molecules/Banner';
 import { useDateFormatters } from '@hooks/useDateFormatters';
-import { useStyles } from '@hooks/useStyles';
 import { useLastSyncAt, useSyncStatus, useUnsyncedCounts } from '@hooks/useSync';
 import { useToday } from '@hooks/useToday';
 import { useTranslation } from '@hooks/useTranslation';
-import { spacing } from '@themes/metrics';
 
 import { OfflineBanner } from './OfflineBanner';
 
 function LastSyncTime({ color }) {
-  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { formatTime, formatDate } = useDateFormatters();
   const today = useToday();
@@ -39,7 +37,6 @@ function LastSyncTime({ color }) {
 
 /** A pull does not know its total, so it shows only a running count. */
 function SyncProgress({ phase, completedCount = 0, totalCount }) {
-  const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { t } = useTranslation();
   const pendingCount = useUnsyncedCounts().data?.pendingCount ?? 0;
@@ -60,7 +57,6 @@ function SyncProgress({ phase, completedCount = 0, totalCount }) {
 }
 
 function SyncResult({ hasFailed }) {
-  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const color = hasFailed ? 'error' : 'success';
   return (
@@ -73,9 +69,8 @@ function SyncResult({ hasFailed }) {
   );
 }
 
-/** A strip below the header with the connection or sync state, and the time of the last sync. */
+/** Shows the connection or sync state, and the time of the last sync. */
 export function SyncStatusBanner() {
-  const styles = useStyles(createStyles);
   const { isOnline, isSyncing, progress, errorCode } = useSyncStatus();
   if (!isOnline && !isSyncing) {
     return (
@@ -85,24 +80,14 @@ export function SyncStatusBanner() {
     );
   }
   return (
-    <View style={styles.banner}>
+    <Banner color="surface">
       {isSyncing ? <SyncProgress {...progress} /> : <SyncResult hasFailed={errorCode !== null} />}
       <LastSyncTime />
-    </View>
+    </Banner>
   );
 }
 
-const createStyles = ({ colors }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
   message: { flex: 1 },
   lastSync: { maxWidth: '42%' },
   progressBar: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },

@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 
 import { Icon } from '@components/atoms/Icon';
 import { Text } from '@components/atoms/Text';
+import { useKeyboardHeight } from '@hooks/useKeyboardHeight';
 import { useStyles } from '@hooks/useStyles';
 import { radius, spacing } from '@themes/metrics';
 
@@ -32,21 +33,30 @@ const TOAST_CONFIG = {
 /** Toasts let taps through, so they never block the control beneath them. */
 export function ToastHost() {
   const styles = useStyles(createStyles);
-  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   return (
-    <View style={styles.host}>
+    <View testID="toast-host" style={[styles.host, { bottom }]}>
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
         swipeable={false}
-        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        avoidKeyboard={false}
+        bottomOffset={BOTTOM_CLEARANCE}
       />
     </View>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { useConfirmation } from '@context/ConfirmationContext';
 import { useDiscardChanges, usePreviewDiscard } from '@hooks/useSyncCenter';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
+import { joinPhrases } from '@i18n/descriptions';
 
 import { describeChange, describeSubject } from './syncDescriptions';
 
@@ -11,11 +12,11 @@ function describeLoss(t, item, countsByEntity) {
     t(`sync.discard.recordCount.${entity}`, { count }),
   );
   const sentences = [
-    `${describeSubject(t, item)} (${describeChange(t, item)}).`,
     item.kind === 'create' ? t('sync.discard.newRecord') : t('sync.discard.changedRecord'),
     otherRecords.length > 0 && t('sync.discard.otherRecords', { records: otherRecords.join(', ') }),
   ];
-  return sentences.filter(Boolean).join(' ');
+  const subject = joinPhrases(describeChange(t, item), describeSubject(t, item));
+  return `${subject}\n\n${sentences.filter(Boolean).join(' ')}`;
 }
 
 export function DiscardButton({ item }) {

@@ -34,8 +34,9 @@ function DeliveryState({ item: { isBlockedByClient, nextAttemptAt } }) {
   const { isOnline, progress } = useSyncStatus();
   if (isBlockedByClient) return t('sync.queue.blockedByClient');
   if (!isOnline) return t('sync.queue.offline');
-  if (nextAttemptAt > 0)
+  if (nextAttemptAt > 0) {
     return <RetryCountdown key={nextAttemptAt} nextAttemptAt={nextAttemptAt} />;
+  }
   return progress?.phase === 'push' ? t('sync.queue.sending') : t('sync.queue.due');
 }
 

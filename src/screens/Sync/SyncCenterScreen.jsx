@@ -57,14 +57,11 @@ export function SyncCenterScreen() {
         ItemSeparatorComponent={null}
         ListFooterComponent={CatalogCard}
         emptyState={
-          <>
-            <EmptyState
-              icon="cloud-check-outline"
-              title={t('sync.empty.title')}
-              message={t('sync.empty.message')}
-            />
-            <CatalogCard />
-          </>
+          <EmptyState
+            icon="cloud-check-outline"
+            title={t('sync.empty.title')}
+            message={t('sync.empty.message')}
+          />
         }
       />
     </>

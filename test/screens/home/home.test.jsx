@@ -109,10 +109,12 @@ describe('sync state', () => {
     const { setOnline } = await renderWithSales([null]);
     await setOnline(false);
     await openClient('Client A');
-
     await logContact();
+    await pressButton('Back');
 
-    expect(await screen.findByText('1 pending', { includeHiddenElements: true })).toBeOnTheScreen();
+    await openTab('Home');
+
+    expect(await screen.findByText('1 pending')).toBeVisible();
   });
 
   test('"Sync now" brings in what the server has', async () => {

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { openClient, waitForClientDetail } from '../../support/flows/clients';
 import { syncNow, tapDeliveredReminder, waitForReminders } from '../../support/flows/home';
-import { leaveAppFor } from '../../support/flows/session';
+import { leaveAppFor, openSignOut } from '../../support/flows/session';
 import {
   answerDialog,
   fillField,
@@ -182,6 +182,31 @@ describe('a tap', () => {
     await pressButton('Back');
 
     expect(await screen.findByRole('tab', { name: 'Clients' })).toBeVisible();
+  });
+
+  test('closes the sheet of the screen that it covers', async () => {
+    const { services } = await renderWithFollowUp();
+    await openSignOut();
+    await advanceToFollowUp(services);
+
+    await tapDeliveredReminder(services);
+
+    await waitForClientDetail();
+    expect(screen.queryAllByText('Sign out of this phone')).toHaveLength(0);
+  });
+
+  test('cancels the question of the screen that it covers', async () => {
+    const { services } = await renderWithFollowUp();
+    await pressButton('New client');
+    await fillField('Full name', 'Érico Valadão');
+    await pressButton('Back');
+    await screen.findByText('Discard changes?');
+    await advanceToFollowUp(services);
+
+    await tapDeliveredReminder(services);
+
+    await waitForClientDetail();
+    expect(screen.queryAllByText('Discard changes?')).toHaveLength(0);
   });
 
   test("keeps an open form's input", async () => {

@@ -17,8 +17,7 @@ import {
 import { addProposal } from '../../support/localRecords';
 import { renderSignedInApp, restartApp } from '../../support/renderApp';
 import { renderAppWithSale } from '../../support/saleScenarios';
-import { changeOnOtherPhone } from '../../support/syncScenarios';
-import { countServerRows, editClient } from '../../support/syncScenarios';
+import { changeOnOtherPhone, countServerRows, editClient } from '../../support/syncScenarios';
 import { startTestServer } from '../../support/testServer';
 
 async function editPhoneNumber() {
