@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@context/ServicesContext';
 import { useSessionController, useUnlockState } from '@context/SessionContext';
 
-import { useIsAppActive } from './useIsAppActive';
+import { useAppState } from './useAppState';
 import { useToast } from './useToast';
 import { useTranslation } from './useTranslation';
 
@@ -14,13 +14,13 @@ export function useBiometrics() {
   const { showErrorMessage } = useToast();
   const controller = useSessionController();
   const { isBiometricsEnabled } = useUnlockState();
-  const isAppActive = useIsAppActive();
+  const appState = useAppState();
   const [isAvailable, setIsAvailable] = useState(false);
   const promptMessage = t('auth.biometrics.prompt');
 
   useEffect(() => {
     biometrics.isAvailable().then(setIsAvailable, () => setIsAvailable(false));
-  }, [biometrics, isAppActive]);
+  }, [biometrics, appState]);
 
   return {
     isAvailable,

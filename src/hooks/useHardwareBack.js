@@ -5,7 +5,7 @@ import { BackHandler } from 'react-native';
 export function useHardwareBack(onBack) {
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack?.();
+      onBack();
       return true;
     });
     return () => subscription.remove();

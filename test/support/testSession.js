@@ -8,8 +8,6 @@ import { PASSWORD, startTestServer } from './testServer';
 
 export const PIN = '482916';
 export const WRONG_PIN = '000000';
-export const MINUTE_MS = 60 * 1000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** A cold start on the phone that `services` stands for. */
 export async function startController(services) {

@@ -1,18 +1,20 @@
 import { useEffect } from 'react';
-import { Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { BrandMark } from '@components/atoms/BrandMark';
 import { useSession } from '@context/SessionContext';
+import { useAppState } from '@hooks/useAppState';
 import { useHardwareBack } from '@hooks/useHardwareBack';
 import { useStyles } from '@hooks/useStyles';
 
 import { LockScreen } from './LockScreen';
 import { PinSetupScreen } from './PinSetupScreen';
 
-function Cover({ children }) {
+function LockCover({ children }) {
   const styles = useStyles(createStyles);
 
-  useHardwareBack();
+  useHardwareBack(BackHandler.exitApp);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -21,6 +23,17 @@ function Cover({ children }) {
   }, []);
 
   return <View style={styles.cover}>{children}</View>;
+}
+
+/** The phone draws a returning app before JavaScript can lock it, so this is its first frame. */
+function BackgroundCover() {
+  const styles = useStyles(createStyles);
+  if (useAppState() !== 'background') return null;
+  return (
+    <View testID="background-cover" style={[styles.cover, styles.backgroundCover]}>
+      <BrandMark size={88} />
+    </View>
+  );
 }
 
 /** Covers `children` while the app is locked. They stay mounted, so unsaved input survives. */
@@ -38,7 +51,10 @@ export function LockOverlay({ children }) {
       >
         {children}
       </View>
-      {isLocked && <Cover>{status === 'pinSetup' ? <PinSetupScreen /> : <LockScreen />}</Cover>}
+      {isLocked && (
+        <LockCover>{status === 'pinSetup' ? <PinSetupScreen /> : <LockScreen />}</LockCover>
+      )}
+      {!isLocked && <BackgroundCover />}
     </>
   );
 }
@@ -47,4 +63,9 @@ const createStyles = ({ colors }) => ({
   app: { flex: 1 },
   lockedApp: { pointerEvents: 'none' },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.background },
+  backgroundCover: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.appBar,
+  },
 });

@@ -4,8 +4,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUnlockState } from '@context/SessionContext';
 import { useCurrentUser } from '@context/StoreContext';
 import { useAction } from '@hooks/useAction';
+import { useAppState } from '@hooks/useAppState';
 import { useBiometrics } from '@hooks/useBiometrics';
-import { useIsAppActive } from '@hooks/useIsAppActive';
 import { useTranslation } from '@hooks/useTranslation';
 
 import { CurrentPinPrompt } from './CurrentPinPrompt';
@@ -16,7 +16,7 @@ export function LockScreen() {
   const { failureCount, hasBiometricFailure } = useUnlockState();
   const { isAvailable, isEnabled, unlockWithBiometrics } = useBiometrics();
   const { runAction: openBiometricPrompt } = useAction(unlockWithBiometrics);
-  const isAppActive = useIsAppActive();
+  const isAppActive = useAppState() === 'active';
   const hasPrompted = useRef(false);
   const canUseBiometrics = isAvailable && isEnabled && !hasBiometricFailure;
   // After a failure the prompt waits for a tap, so it never uses one of the last attempts unasked.

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@components/atoms/BrandMark';
@@ -7,33 +7,32 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { Touchable } from '@components/atoms/Touchable';
 import { useServices } from '@context/ServicesContext';
+import { useAction } from '@hooks/useAction';
 import { useStyles } from '@hooks/useStyles';
-import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@themes/metrics';
 
 import { Keypad } from './Keypad';
-import { COMPACT_HEIGHT } from './layout';
 import { PinDots } from './PinDots';
+import { useIsCompact } from './useIsCompact';
 
 const PIN_LENGTH = 6;
 
 function usePinEntry(onSubmit) {
   const { haptics } = useServices();
-  const { showError } = useToast();
+  const { runAction: checkPin } = useAction(onSubmit);
   const [digits, setDigits] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
 
+  function showResult(isAccepted) {
+    if (isAccepted) return;
+    haptics.notifyError();
+    setRejectionCount(rejectionCount + 1);
+  }
+
   async function submitPin(pin) {
-    try {
-      if (await onSubmit(pin)) return;
-      haptics.notifyError();
-      setRejectionCount(rejectionCount + 1);
-    } catch (error) {
-      showError(error);
-    } finally {
-      setDigits('');
-    }
+    await checkPin(pin, { onSuccess: showResult });
+    setDigits('');
   }
 
   function appendDigit(digit) {
@@ -54,7 +53,7 @@ function usePinEntry(onSubmit) {
 }
 
 /**
- * A full-screen PIN entry. It has a landscape layout, because the app can lock on the signature pad.
+ * A full-screen PIN entry.
  *
  * @param {(pin: string) => Promise<boolean>} props.onSubmit Resolves with false to reject the PIN.
  * @param {{ label: string, onPress: Function }} [props.link] An action below the keypad.
@@ -62,11 +61,8 @@ function usePinEntry(onSubmit) {
 export function PinPrompt({ title, message, notice, link, onSubmit, onBiometrics, onBack }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const { appendDigit, deleteDigit, clearDigits, ...progress } = usePinEntry(onSubmit);
-  const isLandscape = width > height;
-  const isCompact = height < COMPACT_HEIGHT;
-  const columnStyle = [styles.column, isLandscape && styles.landscapeColumn];
+  const isCompact = useIsCompact();
 
   function handleLinkPress() {
     clearDigits();
@@ -75,10 +71,7 @@ export function PinPrompt({ title, message, notice, link, onSubmit, onBiometrics
 
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent]}
-      >
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {onBack && (
           <View style={styles.backButton}>
             <IconButton
@@ -89,7 +82,7 @@ export function PinPrompt({ title, message, notice, link, onSubmit, onBiometrics
             />
           </View>
         )}
-        <View style={[columnStyle, styles.header]}>
+        <View style={[styles.column, styles.header]}>
           <BrandMark size={isCompact ? 40 : 60} />
           <Text
             role="heading"
@@ -108,7 +101,7 @@ export function PinPrompt({ title, message, notice, link, onSubmit, onBiometrics
             {notice}
           </View>
         </View>
-        <View style={columnStyle}>
+        <View style={styles.column}>
           <Keypad
             keyHeight={isCompact ? 52 : 68}
             onDigit={appendDigit}
@@ -139,9 +132,7 @@ const createStyles = ({ colors }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  landscapeContent: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xxl },
   column: { width: '100%', maxWidth: 360 },
-  landscapeColumn: { flex: 1 },
   backButton: { position: 'absolute', top: spacing.xs, left: spacing.xs, zIndex: 1 },
   header: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   title: { marginTop: spacing.sm },

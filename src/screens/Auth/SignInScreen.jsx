@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@components/atoms/BrandMark';
@@ -10,16 +10,16 @@ import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
 import { radius, spacing } from '@themes/metrics';
 
-import { COMPACT_HEIGHT } from './layout';
 import { SignInForm } from './SignInForm';
 import { SignOutNotice } from './SignOutNotice';
+import { useIsCompact } from './useIsCompact';
 
 export function SignInScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { notice } = useSession();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsCompact();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollContent bounces={false} contentStyle={styles.content}>

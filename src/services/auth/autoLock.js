@@ -19,12 +19,16 @@ export function startAutoLock({ clock, appState }, onTimeout) {
     return elapsedMs >= LOCK_TIMEOUT_MS || wasClockSetBack;
   }
 
-  return appState.subscribe((state) => {
+  function handleAppState(state) {
     if (state === 'background') {
       backgroundStart ??= { date: clock.getNow(), monotonicMs: clock.getMonotonicMs() };
     } else if (state === 'active' && backgroundStart) {
       if (hasTimedOut(backgroundStart)) onTimeout();
       backgroundStart = null;
     }
-  });
+  }
+
+  // A slow sign-in can finish after the user has left the app.
+  handleAppState(appState.getState());
+  return appState.subscribe(handleAppState);
 }

@@ -1,4 +1,5 @@
-import { createSignedInPhone, MINUTE_MS } from '../../support/testSession';
+import { MINUTE_MS } from '../../support/syncScenarios';
+import { createSignedInPhone } from '../../support/testSession';
 
 let phone;
 
@@ -65,4 +66,17 @@ test('ends a session that is left for 5 minutes before it has a PIN', async () =
   await leaveApp({ elapsedMs: 5 * MINUTE_MS });
 
   expect(phone.getState().status).toBe('signedOut');
+});
+
+test('locks a session whose sign-in finished in the background', async () => {
+  const { appState, clock } = phone.services;
+  await phone.controller.returnToSignIn();
+  appState.setState('background');
+  await phone.signIn();
+
+  clock.advance(5 * MINUTE_MS);
+  appState.setState('active');
+  await phone.flushTasks();
+
+  expect(phone.getState().status).toBe('locked');
 });

@@ -4,7 +4,8 @@ import { createSessionStorage } from '@services/auth/sessionStorage';
 import { getDatabaseName } from '@services/userStore';
 
 import { addClient } from '../../support/localRecords';
-import { createSignedInPhone, DAY_MS } from '../../support/testSession';
+import { DAY_MS } from '../../support/syncScenarios';
+import { createSignedInPhone } from '../../support/testSession';
 
 let phone;
 let services;

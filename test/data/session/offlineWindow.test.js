@@ -1,6 +1,7 @@
 import { addClient } from '../../support/localRecords';
 import { respondWith } from '../../support/serverFaults';
-import { createSignedInPhone, DAY_MS, MINUTE_MS } from '../../support/testSession';
+import { DAY_MS, MINUTE_MS } from '../../support/syncScenarios';
+import { createSignedInPhone } from '../../support/testSession';
 
 let phone;
 

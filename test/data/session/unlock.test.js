@@ -1,11 +1,6 @@
 import { addClient } from '../../support/localRecords';
-import {
-  createSignedInPhone,
-  MINUTE_MS,
-  PIN,
-  revokeAllSessions,
-  WRONG_PIN,
-} from '../../support/testSession';
+import { MINUTE_MS } from '../../support/syncScenarios';
+import { createSignedInPhone, PIN, revokeAllSessions, WRONG_PIN } from '../../support/testSession';
 
 let phone;
 

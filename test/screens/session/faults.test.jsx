@@ -13,7 +13,8 @@ import {
   signIn,
   unlock,
 } from '../../support/renderApp';
-import { DAY_MS, MINUTE_MS, revokeAllSessions } from '../../support/testSession';
+import { DAY_MS, MINUTE_MS } from '../../support/syncScenarios';
+import { revokeAllSessions } from '../../support/testSession';
 import { renderLockedAppWithWork } from './arrangements';
 
 describe('user A gets a 401 with queued operations', () => {

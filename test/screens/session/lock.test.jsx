@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import { installBackButton } from '../../support/backButton';
 import {
@@ -10,7 +10,7 @@ import {
   submitCredentials,
   waitUntilUnlocked,
 } from '../../support/flows/session';
-import { fillField, openTab, pressButton } from '../../support/interactions';
+import { fillField, openTab, pressButton, pressControl } from '../../support/interactions';
 import { addClient } from '../../support/localRecords';
 import {
   coldStartApp,
@@ -18,7 +18,8 @@ import {
   renderSignedOutApp,
   unlock,
 } from '../../support/renderApp';
-import { MINUTE_MS, PIN, WRONG_PIN } from '../../support/testSession';
+import { MINUTE_MS } from '../../support/syncScenarios';
+import { PIN, WRONG_PIN } from '../../support/testSession';
 import { renderLockedAppWithWork } from './arrangements';
 
 describe('PIN set-up', () => {
@@ -98,6 +99,47 @@ describe('lock', () => {
     await unlock();
 
     expect(screen.getByRole('button', { name: 'Sign out of this phone' })).toBeOnTheScreen();
+  });
+
+  test("lets Android's back button leave the app", async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    const pressBackButton = installBackButton();
+    const { services } = await renderSignedInApp();
+    await leaveAppFor(services, 5 * MINUTE_MS);
+
+    await pressBackButton();
+
+    expect(exitApp).toHaveBeenCalled();
+  });
+
+  test('covers the app in the background, before it knows whether to lock', async () => {
+    const { services } = await renderSignedInApp();
+
+    await act(async () => services.appState.setState('background'));
+
+    expect(screen.getByTestId('background-cover')).toBeOnTheScreen();
+  });
+
+  test('uncovers the app after a short absence', async () => {
+    const { services } = await renderSignedInApp();
+
+    await leaveAppFor(services, MINUTE_MS);
+
+    expect(screen.queryAllByTestId(/^(background-cover|keypad)$/)).toHaveLength(0);
+  });
+
+  test.each([
+    ['date picker', ['button', 'Open calendar'], 'date-picker'],
+    ['option picker', ['combobox', 'Sex'], 'ios_picker'],
+  ])('closes a native %s, which it cannot cover', async (_name, control, testId) => {
+    const { services } = await renderSignedInApp();
+    await pressButton('New client');
+    await pressControl(...control);
+    await screen.findByTestId(testId);
+
+    await leaveAppFor(services, 5 * MINUTE_MS);
+
+    expect(screen.queryAllByTestId(testId, { includeHiddenElements: true })).toHaveLength(0);
   });
 
   test('lets sync run', async () => {

@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 
 import { useServices } from '@context/ServicesContext';
 
-export function useIsAppActive() {
+/** @returns {'active' | 'inactive' | 'background'} */
+export function useAppState() {
   const { subscribe, getState } = useServices().appState;
-  return useSyncExternalStore(subscribe, getState) === 'active';
+  return useSyncExternalStore(subscribe, getState);
 }
