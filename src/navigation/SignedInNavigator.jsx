@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
+import { useCurrentUser } from '@context/StoreContext';
 import { useReminderSchedule } from '@hooks/useReminders';
 import { clientRoutes } from '@screens/Clients/routes';
 import { historyRoutes } from '@screens/History/routes';
@@ -18,18 +19,19 @@ import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES = [
+const REP_ROUTES = [
   ...homeRoutes,
   ...clientRoutes,
   ...historyRoutes,
   ...simulationRoutes,
   ...saleRoutes,
   ...syncRoutes,
-  ...teamRoutes,
   ...settingsRoutes,
 ];
+const SUPERVISOR_ROUTES = [...REP_ROUTES, ...teamRoutes];
 
 export function SignedInNavigator() {
+  const routes = useCurrentUser().role === 'supervisor' ? SUPERVISOR_ROUTES : REP_ROUTES;
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useReminderSchedule();
@@ -42,7 +44,7 @@ export function SignedInNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTES.map((route) => (
+        {routes.map((route) => (
           <Stack.Screen key={route.name} {...route} />
         ))}
       </Stack.Navigator>

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { answerDialog, pressButton, pressText } from '../../support/interactions';
 import { addClient, addProposal } from '../../support/localRecords';
 import { renderSignedInApp } from '../../support/renderApp';
-import { startServerWithSale } from '../../support/saleScenarios';
+import { startServerWithSale, syncApp } from '../../support/saleScenarios';
 import { getServerInstant, insertContact } from '../../support/serverHistory';
 import { changeOnOtherPhone, DAY_MS } from '../../support/syncScenarios';
 import { startTestServer } from '../../support/testServer';
@@ -28,6 +28,18 @@ async function openMember(name) {
   await pressText('My team');
   await pressText(name);
 }
+
+test('a supervisor who becomes a rep leaves the Team view', async () => {
+  const app = await renderSupervisor();
+  await openMember('Tiago Moura');
+  app.server.context.database
+    .prepare("UPDATE users SET role = 'rep' WHERE id = ?")
+    .run(app.user.id);
+
+  await syncApp(app);
+
+  expect(await screen.findByText('Closed this month')).toBeOnTheScreen();
+});
 
 test('a rep has no Team view', async () => {
   await renderSignedInApp();
