@@ -8,9 +8,6 @@ export function createFakeBiometrics({ isAvailable = false, result = 'success' }
     },
 
     prompts,
-    setAvailable(value) {
-      isAvailable = value;
-    },
     /** @param {'success' | 'failed' | 'cancelled'} value The result of every later prompt. */
     setResult(value) {
       result = value;

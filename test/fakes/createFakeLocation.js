@@ -2,6 +2,7 @@ import { createFakePermission } from './createFakePermission';
 
 const SAO_PAULO = { lat: -23.55052, lng: -46.63331 };
 
+/** `coordinates: null` simulates a phone that cannot determine its position. */
 export function createFakeLocation({ coordinates = SAO_PAULO, ...permissionOptions } = {}) {
   const permission = createFakePermission(permissionOptions);
   return {
@@ -10,11 +11,6 @@ export function createFakeLocation({ coordinates = SAO_PAULO, ...permissionOptio
       if (!permission.isGranted()) throw new Error('Location permission is not granted');
       if (!coordinates) throw new Error('Location is unavailable');
       return coordinates;
-    },
-
-    /** `null` simulates a phone that cannot determine its position. */
-    setCoordinates(value) {
-      coordinates = value;
     },
   };
 }

@@ -87,10 +87,10 @@ describe('refused items', () => {
     expect(await screen.findByText('Everything is synced')).toBeVisible();
   });
 
-  test('"Correct" opens the form, and saving sends the corrected record', async () => {
+  test('"Fix" opens the form, and saving sends the corrected record', async () => {
     const { server, selectRows } = await renderSyncCenter('refusing');
 
-    await pressButton('Correct');
+    await pressButton('Fix');
     server.setMode('normal');
     await fillField('Number', '77');
     await saveForm();

@@ -20,7 +20,7 @@ test('shows the profile and the app version', async () => {
 
   expect(screen.getByText(user.name)).toBeOnTheScreen();
   expect(screen.getByText(user.email)).toBeOnTheScreen();
-  expect(screen.getByText('Sales consultant')).toBeOnTheScreen();
+  expect(screen.getByText('Sales rep')).toBeOnTheScreen();
   expect(screen.getByText(/version 1\.0\.0/)).toBeOnTheScreen();
 });
 
