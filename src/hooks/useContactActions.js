@@ -16,9 +16,12 @@ const CHANNELS = {
   sms: { type: 'message', urlPrefix: 'sms:+' },
 };
 
-/** A foreign number is stored with its country code, and a Brazilian one without. */
+/**
+ * A foreign number is stored with its country code, and a Brazilian one without. Any 10 digits count
+ * as Brazilian, because WhatsApp still shows many mobile numbers without their ninth digit.
+ */
 function addCountryCode(phone) {
-  return isBrazilianPhone(phone) ? `55${phone}` : phone;
+  return isBrazilianPhone(phone) || phone.length === 10 ? `55${phone}` : phone;
 }
 
 /** Each action takes `{ id, phone }`, opens another app, and opens Log contact on return. */
@@ -34,8 +37,8 @@ export function useContactActions() {
       appState.subscribe((state) => {
         const contact = pendingContact.current;
         if (state === 'background' && contact && clock.getNow().getTime() <= contact.deadlineMs) {
-          contact.hasLeftApp = true;
-        } else if (state === 'active' && contact?.hasLeftApp) {
+          contact.hasEnteredBackground = true;
+        } else if (state === 'active' && contact?.hasEnteredBackground) {
           pendingContact.current = null;
           if (navigation.isFocused()) navigation.navigate('LogContact', contact.routeParams);
         }
@@ -48,7 +51,7 @@ export function useContactActions() {
     pendingContact.current = {
       routeParams: { clientId: id, type },
       deadlineMs: clock.getNow().getTime() + APP_SWITCH_TIMEOUT_MS,
-      hasLeftApp: false,
+      hasEnteredBackground: false,
     };
     if (await linking.openUrl(urlPrefix + addCountryCode(phone))) return;
     pendingContact.current = null;

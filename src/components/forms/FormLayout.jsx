@@ -10,7 +10,7 @@ import { FieldSequenceContext } from './FieldSequenceContext';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { SaveBar } from './SaveBar';
 
-// Keeps the previous field in sight above the one that is scrolled to.
+// Keeps the previous field visible above the one that is scrolled to.
 const SCROLL_MARGIN = 96;
 
 /**

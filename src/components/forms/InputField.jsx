@@ -5,6 +5,9 @@ import { useTranslation } from '@hooks/useTranslation';
 
 import { useFieldSequence } from './FieldSequenceContext';
 
+// Further typing cannot correct these, so they appear before the field is left.
+const LENGTH_ERRORS = ['too_long', 'note_too_long'];
+
 /**
  * A text field of a FormLayout, whose return key moves to the next field.
  *
@@ -12,7 +15,7 @@ import { useFieldSequence } from './FieldSequenceContext';
  */
 export function InputField({ name, mask, isOptional, ...fieldProps }) {
   const { t } = useTranslation();
-  const [{ value }] = useField(name);
+  const [{ value }, { error }] = useField(name);
   const { fieldLabels, registerField, focusField } = useFieldSequence();
   const fieldNames = Object.keys(fieldLabels);
   const nextName = fieldNames[fieldNames.indexOf(name) + 1];
@@ -39,6 +42,7 @@ export function InputField({ name, mask, isOptional, ...fieldProps }) {
       ref={(input) => registerField(name, input)}
       name={name}
       label={isOptional ? t('common.optionalField', { label }) : label}
+      showsErrorAtOnce={LENGTH_ERRORS.includes(error)}
       // Autofill would offer the rep's own name and address.
       autoComplete="off"
       autoCorrect={Boolean(fieldProps.multiline)}

@@ -38,11 +38,12 @@ export const phoneMask = createDigitMask(11, formatPhone, normalizePhone);
 
 const dateDigitMask = createDigitMask(8, (digits) => applyMask(digits, '##/##/####'));
 
-function padDayAndMonth(text) {
-  return text.replace(
-    SEPARATED_DATE_PATTERN,
-    (_match, day, month, year) => day.padStart(2, '0') + month.padStart(2, '0') + year,
-  );
+/** "4/03/1988" is a whole date when pasted, but an unfinished edit when only one part changed. */
+function padPastedDate(text, previousText) {
+  const parts = text.trim().match(SEPARATED_DATE_PATTERN)?.slice(1) ?? [];
+  const previousParts = previousText.split('/');
+  const isPaste = parts.filter((part, index) => part !== previousParts[index]).length > 1;
+  return isPaste ? parts.map((part) => part.padStart(2, '0')).join('/') : text;
 }
 
 /** Shows DD/MM/YYYY. The value is `YYYY-MM-DD` with exactly 8 digits, and otherwise the digits. */
@@ -51,11 +52,7 @@ export const dateMask = {
   formatValue: (value) => dateDigitMask.formatValue(value.split('-').reverse().join('')),
   parseText(text, previousText) {
     if (ISO_DATE_PATTERN.test(text.trim())) return text.trim();
-    // "4/03/1988" is a whole date when pasted, but an unfinished edit after deleting a digit.
-    const isPaste = text.length > previousText.length + 1;
-    const digits = isPaste
-      ? extractDigits(padDayAndMonth(text.trim()))
-      : dateDigitMask.parseText(text, previousText);
+    const digits = dateDigitMask.parseText(padPastedDate(text, previousText), previousText);
     return digits.replace(/^(\d{2})(\d{2})(\d{4})$/, '$3-$2-$1');
   },
 };

@@ -25,6 +25,7 @@ export function useContactForm(source, { onSaved }) {
   const { permission, requestPermission } = usePermission(notifications);
   const form = useDraftForm({
     source,
+    presetFields: ['type'],
     validate: (values) => validateContactForm({ ...values, at: clock.getNow().toISOString() }),
     // Reminders are scheduled right after the commit, so the permission must be settled before it.
     prepareSave: (values) => values.followUpAt && requestPermission(),

@@ -20,7 +20,7 @@ export function buildDiscardQuestion(t) {
  * Asks before a changed form closes, whether by the app bar, Android's back button or the iOS swipe.
  * A form that is removed while another screen covers it closes silently, and keeps its draft.
  *
- * @returns {() => void} `allowLeaving`, to call once the form is saved.
+ * @returns {() => void} `allowRemoval`, to call once the form is saved.
  */
 export function useDiscardConfirmation({ isChanged, onDiscard }) {
   const navigation = useNavigation();
@@ -28,17 +28,17 @@ export function useDiscardConfirmation({ isChanged, onDiscard }) {
   const askConfirmation = useConfirmation();
   const { showError } = useToast();
   const { t } = useTranslation();
-  const isLeavingAllowed = useRef(false);
+  const isRemovalAllowed = useRef(false);
 
   usePreventRemove(isChanged && isFocused, async ({ data }) => {
-    if (!isLeavingAllowed.current) {
+    if (!isRemovalAllowed.current) {
       if (!(await askConfirmation(buildDiscardQuestion(t)))) return;
-      await onDiscard().catch(showError);
+      await onDiscard?.().catch(showError);
     }
     navigation.dispatch(data.action);
   });
 
-  return function allowLeaving() {
-    isLeavingAllowed.current = true;
+  return function allowRemoval() {
+    isRemovalAllowed.current = true;
   };
 }

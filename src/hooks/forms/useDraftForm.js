@@ -12,11 +12,13 @@ import { useStoredDraft } from './useStoredDraft';
  * A draft holds the changed fields and the values that they had when the edit began. A restored
  * form therefore shows the record's other fields as they are now, and still detects a concurrent edit.
  */
-function buildDraft(initialValues, values) {
-  const changes = pickChangedFields(initialValues, values);
-  const changedFields = Object.keys(changes);
+function buildDraft(initialValues, values, presetFields = []) {
+  const changedFields = Object.keys(pickChangedFields(initialValues, values));
   if (changedFields.length === 0) return null;
-  return { changes, initialValues: pickFields(initialValues, changedFields) };
+  return {
+    changes: pickFields(values, [...presetFields, ...changedFields]),
+    initialValues: pickFields(initialValues, changedFields),
+  };
 }
 
 /**
@@ -24,12 +26,14 @@ function buildDraft(initialValues, values) {
  * `FormLayout` renders the result.
  *
  * @param {object} options.source The data of `useFormSource`.
+ * @param {string[]} [options.presetFields] Fields whose initial value comes from the route. A draft
+ *   stores them even when unchanged, because the form can be reopened with other parameters.
  * @param {(values) => object} options.validate Returns error codes by field.
  * @param {(values) => Promise} [options.prepareSave] Runs before the transaction opens.
  * @param {(store, { initialValues, values }) => Promise<object>} options.saveRecord
  * @param {(record) => void} options.onSaved Leaves the screen.
  */
-export function useDraftForm({ source, validate, prepareSave, saveRecord, onSaved }) {
+export function useDraftForm({ source, presetFields, validate, prepareSave, saveRecord, onSaved }) {
   const { showError } = useToast();
   const [initialValues, setInitialValues] = useState({
     ...source.values,
@@ -48,16 +52,16 @@ export function useDraftForm({ source, validate, prepareSave, saveRecord, onSave
     onSubmit: (values) => saveForm({ initialValues, values }),
   });
 
-  const draft = buildDraft(initialValues, formik.values);
+  const draft = buildDraft(initialValues, formik.values, presetFields);
   const completeDraft = useStoredDraft(source, draft);
-  const allowLeaving = useDiscardConfirmation({
+  const allowRemoval = useDiscardConfirmation({
     isChanged: draft !== null,
     onDiscard: completeDraft,
   });
 
   async function completeForm(writeRecords) {
     const result = await completeDraft(writeRecords);
-    allowLeaving();
+    allowRemoval();
     return result;
   }
 

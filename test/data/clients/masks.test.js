@@ -34,6 +34,10 @@ test.each([
   expect(MASKS[maskName].parseText(text, '')).toBe(expectedValue);
 });
 
+test('a date without leading zeros can be pasted over another date', () => {
+  expect(dateMask.parseText('1/12/1990', '14/03/1988')).toBe('1990-12-01');
+});
+
 test('surplus digits stay visible', () => {
   expect(editText(taxIdMask, '', '52998224725999')).toBe('529.982.247-25999');
 });
@@ -52,4 +56,12 @@ test('a digit in the middle of a date can be deleted and retyped', () => {
   const text = editText(dateMask, textAfterDeletion, `15${textAfterDeletion.slice(1)}`);
 
   expect(text).toBe('15/03/1988');
+});
+
+test('the selected day of a date can be typed over', () => {
+  const textAfterFirstDigit = editText(dateMask, '14/03/1988', '2/03/1988');
+
+  const text = editText(dateMask, textAfterFirstDigit, `21${textAfterFirstDigit.slice(1)}`);
+
+  expect(text).toBe('21/03/1988');
 });

@@ -45,6 +45,17 @@ test('shows the CPF error at the eleventh digit, before the field is left', asyn
   expect(await screen.findByText(/CPF is not valid/)).toBeOnTheScreen();
 });
 
+test('shows the limit for a pasted note that is too long, before the field is left', async () => {
+  await renderNewClientForm();
+
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Notes (optional)'),
+    'a'.repeat(5001),
+  );
+
+  expect(await screen.findByText('Use at most 5,000 characters.')).toBeOnTheScreen();
+});
+
 test('a duplicate CPF leads to the existing client', async () => {
   await renderNewClientForm({ existingClient: { name: 'Vera Prado', taxId: '52998224725' } });
   await fillField('CPF', '529.982.247-25');
@@ -98,6 +109,7 @@ test('a picked birth date appears with its age', async () => {
 
 test.each([
   ['Birth date', '31/02/1990', 'Enter a real date as DD/MM/YYYY.'],
+  ['Birth date', '20/01/2027', 'The birth date cannot be in the future.'],
   ['Birth date', '01/06/2015', 'The holder must be 18 or older.'],
   ['Phone', '3232-1010', 'Enter at least 10 digits, with the area code.'],
   ['Phone', '+351 912 345 678', /^This is not a Brazilian number/],

@@ -11,6 +11,7 @@ test.each([
   [['Call'], '19900000142', 'tel:+5519900000142'],
   [['Call'], '351912345678', 'tel:+351912345678'],
   [['Message', 'WhatsApp'], '19900000142', 'whatsapp://send?phone=5519900000142'],
+  [['Message', 'WhatsApp'], '3198765432', 'whatsapp://send?phone=553198765432'],
   [['Message', 'SMS'], '19900000142', 'sms:+5519900000142'],
 ])('%j for phone %s opens %s', async (buttonNames, phone, expectedUrl) => {
   const { services } = await renderClientDetail({ clientFields: { phone } });

@@ -56,6 +56,20 @@ test.each([
   expect(await getFieldText(fieldLabel)).toBe('Unfinished text');
 });
 
+test('a restored contact keeps the type that its call preset', async () => {
+  const app = await renderClientDetail();
+  await pressButton('Call');
+  await setAppStates(app.services, 'background', 'active');
+  await fillField('Note', 'Unfinished text');
+  await waitForDraftCount(app, 1);
+
+  await restartApp(app.services);
+  await openClient(app.client.name);
+  await pressButton('Log contact');
+
+  expect(await screen.findByRole('radio', { name: 'Call' })).toBeChecked();
+});
+
 test('"Start over" returns a restored form to the stored record', async () => {
   const app = await renderChangedForm();
   await restartApp(app.services);
