@@ -10,7 +10,7 @@ function listExcludedIds(beneficiaries, includedIds) {
     .map(({ id }) => id);
 }
 
-/** The state holds who is left out, so a dependent who arrives by sync starts selected too. */
+/** The state holds the excluded ids, so a dependent added by a pull starts selected too. */
 export function useBeneficiarySelection(beneficiaries, initialIds) {
   const { t } = useTranslation();
   const { showErrorMessage } = useToast();

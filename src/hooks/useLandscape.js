@@ -5,7 +5,7 @@ import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 
 // The system refuses a lock in split screen, where the screen works in the current orientation.
-const ignoreRefusal = () => {};
+const ignoreLockError = () => {};
 
 /** Locks landscape while the calling screen is visible, and returns whether it is. */
 export function useLandscape() {
@@ -15,8 +15,8 @@ export function useLandscape() {
 
   useEffect(() => {
     if (!isVisible) return undefined;
-    orientation.lockLandscape().catch(ignoreRefusal);
-    return () => void orientation.lockPortrait().catch(ignoreRefusal);
+    orientation.lockLandscape().catch(ignoreLockError);
+    return () => void orientation.lockPortrait().catch(ignoreLockError);
   }, [isVisible, orientation]);
 
   return isVisible;

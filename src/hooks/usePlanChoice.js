@@ -12,7 +12,7 @@ function listPricedPlans(quotes) {
 
 /**
  * Holds the plan chosen in a comparison, the cheapest at first. `chosenPlan` is null if that plan
- * has no price, so another plan is never proposed in its place.
+ * has no price, and never falls back to another plan.
  *
  * `previousPlans` has the totals before a re-run, or before prices changed on the open screen.
  */

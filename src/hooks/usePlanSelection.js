@@ -7,21 +7,21 @@ import { getCatalog } from '@repositories/catalog';
 import { getLastRegion, saveLastRegion } from '@repositories/regions';
 import { getPricingInputs } from '@repositories/savedSimulations';
 
-import { useLocalQuery } from './useLocalQuery';
+import { usePriceQuery } from './useLocalQuery';
 import { useToast } from './useToast';
 import { useTranslation } from './useTranslation';
 
-const NO_FILTERS = { coverage: null, accommodation: null, coPay: null };
+const EMPTY_FILTERS = { coverage: null, accommodation: null, coPay: null };
 
 export function useSimulationInputs(clientId) {
-  return useLocalQuery(['simulationInputs', clientId], async (store) => ({
+  return usePriceQuery(['simulationInputs', clientId], async (store) => ({
     ...(await getPricingInputs(store, clientId)),
     lastRegion: await getLastRegion(store),
   }));
 }
 
 export function useQuoteInputs() {
-  return useLocalQuery(['quoteInputs'], async (store) => ({
+  return usePriceQuery(['quoteInputs'], async (store) => ({
     catalog: await getCatalog(store),
     lastRegion: await getLastRegion(store),
   }));
@@ -55,7 +55,7 @@ export function usePlanSelection({ catalog, beneficiaries, city, lastRegion, ini
   const initialRegion = initialSelection?.region;
   const { region, selectRegion } = useRegion({ regions, city, lastRegion, initialRegion });
   const [chosenPlanIds, setChosenPlanIds] = useState(initialSelection?.planIds ?? []);
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
 
   const quotes = useMemo(
     () => quotePlans({ catalog, region, beneficiaries }),
@@ -88,8 +88,8 @@ export function usePlanSelection({ catalog, beneficiaries, city, lastRegion, ini
     selectRegion,
     filters,
     setFilter: (field, value) => setFilters({ ...filters, [field]: value }),
-    clearFilters: () => setFilters(NO_FILTERS),
-    // A filter never hides a selected plan, so the rep can always see and unselect it.
+    clearFilters: () => setFilters(EMPTY_FILTERS),
+    // A filter never hides a selected plan, so the rep can always see and deselect it.
     visibleQuotes: quotes.filter(
       (quote) => matchesFilters(quote) || planIds.includes(quote.plan.id),
     ),

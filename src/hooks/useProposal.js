@@ -1,28 +1,40 @@
+import { useId } from 'react';
+
 import { getProposal } from '@repositories/proposals';
 import { updateSaleSchedule } from '@repositories/sales';
 import { signSale } from '@repositories/signedSales';
 import { generateProposal } from '@services/documents/salePdfs';
 import { AppError } from '@services/errors';
 
-import { useLocalQuery } from './useLocalQuery';
+import { usePriceQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
 import { useTranslation } from './useTranslation';
 
-function useProposalQuery(queryName, saleId, options) {
+function useProposalQuery(queryKey, saleId, options) {
   const { language } = useTranslation();
-  const loadProposal = (store) => getProposal(store, { saleId, language });
-  return useLocalQuery([queryName, saleId], loadProposal, options);
+  return usePriceQuery(queryKey, (store) => getProposal(store, { saleId, language }), options);
 }
 
 export function useProposal(saleId) {
-  return useProposalQuery('proposal', saleId);
+  return useProposalQuery(['proposal', saleId], saleId);
 }
 
-/** Reads the proposal once, so that a pull can neither change nor remove what is being signed. */
+/**
+ * `query` reads the proposal once, so no commit can alter what the holder reads or signs.
+ * `isSignable` becomes false when that proposal is outdated, regenerated, closed or removed.
+ */
 export function useFrozenProposal(saleId) {
-  return useProposalQuery('frozenProposal', saleId, {
-    enabled: (query) => query.state.data === undefined,
+  const query = useProposalQuery(['frozenProposal', saleId, useId()], saleId, {
+    enabled: ({ state }) => state.data === undefined,
   });
+  const { data: latestProposal = query.data, isError } = useProposal(saleId);
+  const isSignable =
+    query.isSuccess &&
+    !isError &&
+    query.data.isSignable &&
+    latestProposal.isSignable &&
+    latestProposal.sale.snapshot === query.data.sale.snapshot;
+  return { query, isSignable };
 }
 
 export function useUpdateSaleSchedule() {

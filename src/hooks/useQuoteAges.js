@@ -9,12 +9,12 @@ function parseAgeTexts(ageTexts) {
     return { text, age, isInvalid: age === null && text.trim() !== '' };
   });
   const hasInvalidAge = fields.some((field) => field.isInvalid);
-  // A total that skipped the person with the invalid age would be a wrong price.
+  // A total that skipped the beneficiary with the invalid age would be a wrong price.
   const ages = hasInvalidAge ? [] : fields.map(({ age }) => age).filter((age) => age !== null);
   return { fields, hasInvalidAge, ages, beneficiaries: listUnnamedBeneficiaries(ages) };
 }
 
-/** Holds the age fields of a quick quote, the holder's first. An empty field is not a person. */
+/** Holds the age fields of a quick quote, the holder's first. An empty field is ignored. */
 export function useQuoteAges() {
   const [ageTexts, setAgeTexts] = useState(EMPTY_AGE_TEXTS);
   const parsedAges = useMemo(() => parseAgeTexts(ageTexts), [ageTexts]);

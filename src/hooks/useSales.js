@@ -14,7 +14,7 @@ import { downloadSaleDocument } from '@sync/downloads';
 
 import { useLocalQuery, usePagedQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
-import { useSyncStatus } from './useSync';
+import { useIsOnline } from './useSync';
 import { useTranslation } from './useTranslation';
 
 export function useSaleList(filters) {
@@ -45,7 +45,7 @@ export function useContractDelivery(saleId) {
 /** Downloads a contract when the caller mounts online, and again on each reconnection. */
 export function useContractDownload(saleId) {
   const store = useStore();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: (id) => downloadSaleDocument(store, id),
     networkMode: 'always',

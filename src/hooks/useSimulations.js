@@ -7,7 +7,7 @@ import { listSavedSimulations } from '@repositories/savedSimulations';
 import { proposePlan } from '@repositories/simulationDrafts';
 import { rerunSimulation, saveSimulation } from '@repositories/simulations';
 
-import { useLocalQuery } from './useLocalQuery';
+import { useLocalQuery, usePriceQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
 
 export function useSavedSimulations(clientId) {
@@ -19,11 +19,11 @@ export function useSavedSimulations(clientId) {
 /** @param {object} source `{ clientId, selection }`, or `{ simulationId, previousSimulationId }`. */
 export function useComparison(source) {
   const getComparison = source.simulationId ? getSavedComparison : getClientComparison;
-  return useLocalQuery(['comparison', source], (store) => getComparison(store, source));
+  return usePriceQuery(['comparison', source], (store) => getComparison(store, source));
 }
 
 export function useQuoteComparison(quote) {
-  return useLocalQuery(['quoteComparison', quote], (store) => getQuoteComparison(store, quote));
+  return usePriceQuery(['quoteComparison', quote], (store) => getQuoteComparison(store, quote));
 }
 
 export function useSaveSimulation() {

@@ -9,6 +9,10 @@ export function describeMonthlyTotal(t, totalCents) {
   return `${formatMoney(totalCents)} ${t('common.perMonth')}`;
 }
 
+export function describeMissingAges(t, ages) {
+  return t('common.noPriceForAge', { count: ages.length, ages: ages.join(', ') });
+}
+
 export function describeBeneficiary(t, { relationship, age }) {
   return joinPhrases(t(`common.relationship.${relationship}`), t('common.age', { count: age }));
 }

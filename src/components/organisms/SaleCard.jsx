@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoney } from '@soleira/domain';
 import { useTheme } from 'react-native-paper';
 
 import { Card } from '@components/atoms/Card';
@@ -8,14 +7,14 @@ import { SyncBadge } from '@components/atoms/SyncBadge';
 import { Text } from '@components/atoms/Text';
 import { ListRow } from '@components/molecules/ListRow';
 import { useTranslation } from '@hooks/useTranslation';
-import { joinPhrases } from '@i18n/descriptions';
+import { describeMonthlyTotal, joinPhrases } from '@i18n/descriptions';
 
 /** A row that opens Sale detail. Its title is `sale.clientName` if present, or else the plan. */
 export function SaleCard({ sale, caption }) {
   const { t } = useTranslation();
   const { statusColors } = useTheme();
   const navigation = useNavigation();
-  const price = `${formatMoney(sale.monthlyTotalCents)} ${t('common.perMonth')}`;
+  const price = describeMonthlyTotal(t, sale.monthlyTotalCents);
   return (
     <Card
       isPadded={false}

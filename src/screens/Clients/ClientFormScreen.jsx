@@ -11,6 +11,7 @@ import { SectionCard } from '@components/molecules/SectionCard';
 import { useClientForm, useClientFormSource } from '@hooks/forms/useClientForm';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
+import { replaceTopRoutes } from '@screens/stackActions';
 
 import { AddressSection } from './form/AddressSection';
 import { BirthDateField } from './form/BirthDateField';
@@ -18,6 +19,8 @@ import { buildFieldLabels } from './form/fieldLabels';
 import { PhoneField } from './form/PhoneField';
 import { describeQuoteStep, getNextQuoteRoute } from './form/quoteRegistration';
 import { Suggestion } from './form/Suggestion';
+
+const QUOTE_ROUTES = ['QuoteComparison', 'ClientForm'];
 
 const FIELD_ORDER = [
   ...['name', 'taxId', 'birthDate', 'sex', 'phone', 'email'],
@@ -34,10 +37,9 @@ function ClientForm({ source, quote }) {
     if (source.clientId) {
       navigation.goBack();
     } else if (quote) {
-      const [tabsRoute] = navigation.getState().routes;
       const detailRoute = { name: 'ClientDetail', params: { clientId } };
-      const nextRoute = getNextQuoteRoute({ clientId, quote, personIndex: 0 });
-      navigation.reset({ index: 2, routes: [tabsRoute, detailRoute, nextRoute] });
+      const nextRoute = getNextQuoteRoute({ clientId, quote, beneficiaryIndex: 0 });
+      navigation.dispatch(replaceTopRoutes(QUOTE_ROUTES, detailRoute, nextRoute));
     } else {
       navigation.replace('ClientDetail', { clientId });
     }
@@ -63,7 +65,7 @@ function ClientForm({ source, quote }) {
             onPress={() => navigation.replace('ClientDetail', { clientId: duplicateClient.id })}
           />
         )}
-        <BirthDateField quotedAge={quote?.ages[0]} typicalAge={35} />
+        <BirthDateField quotedAge={quote?.ages[0]} defaultAge={35} />
         <ChoiceField
           name="sex"
           options={SEXES.map((value) => ({ value, label: t(`common.sex.${value}`) }))}

@@ -1,5 +1,4 @@
 import { formatInteger } from '@soleira/domain';
-import { useEffect, useRef } from 'react';
 
 import { Button } from '@components/atoms/Button';
 import { Text } from '@components/atoms/Text';
@@ -10,16 +9,18 @@ import { ClientCard } from '@components/organisms/ClientCard';
 import { OfflineBanner } from '@components/organisms/OfflineBanner';
 import { PagedList } from '@components/organisms/PagedList';
 import { useClientCities, useClientCount, useClientSearch } from '@hooks/useClientSearch';
+import { useListFilters } from '@hooks/useListFilters';
 import { useTeamMembers } from '@hooks/useTeamMembers';
 import { useTranslation } from '@hooks/useTranslation';
 
 import { ClientFilters } from './list/ClientFilters';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './list/FloatingButton';
-import { useClientFilters } from './list/useClientFilters';
 
-function ClientCount({ filters }) {
+const EMPTY_FILTERS = { searchText: '', cityKey: null, ownerId: null };
+
+function ClientCount({ criteria }) {
   const { t, language } = useTranslation();
-  const { data: count } = useClientCount(filters);
+  const { data: count } = useClientCount(criteria);
   if (!count) return null;
   return (
     <AppBarAccessory>
@@ -32,20 +33,16 @@ function ClientCount({ filters }) {
 
 export function ClientListScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
-  const { searchText, cityKey, ownerId, updateFilters, clearFilters } = useClientFilters(
+  const { listRef, filters, isFiltered, updateFilters, clearFilters } = useListFilters(
+    EMPTY_FILTERS,
     route.params,
   );
+  const { searchText, cityKey, ownerId } = filters;
   const { data: cities = [] } = useClientCities();
   const { data: members = [] } = useTeamMembers();
   const selectedCity = cities.find((city) => city.key === cityKey);
-  const filters = { searchText, citySpellings: selectedCity?.spellings, ownerId };
-  const query = useClientSearch(filters);
-  const isFiltered = Boolean(searchText || selectedCity || ownerId);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText, cityKey, ownerId]);
+  const criteria = { searchText, citySpellings: selectedCity?.spellings, ownerId };
+  const query = useClientSearch(criteria);
 
   const newClientProps = {
     icon: 'plus',
@@ -77,7 +74,7 @@ export function ClientListScreen({ navigation, route }) {
       <AppBar
         isTopLevel
         title={t('common.tabs.clients')}
-        actions={<ClientCount filters={filters} />}
+        actions={<ClientCount criteria={criteria} />}
       >
         <SearchField
           placeholder={t('clients.list.search')}

@@ -49,7 +49,7 @@ function DependentForm({ source, quotedAge, onFinished }) {
     <FormLayout form={form} fieldLabels={buildFieldLabels(t, FIELD_ORDER)}>
       <SectionCard title={t('clients.sections.personal')}>
         <InputField name="name" autoCapitalize="words" />
-        <BirthDateField quotedAge={quotedAge} typicalAge={10} />
+        <BirthDateField quotedAge={quotedAge} defaultAge={10} />
         <InputField name="taxId" mask={taxIdMask} hint={t('clients.dependent.taxIdHint')} />
         <ChoiceField
           name="relationship"
@@ -73,12 +73,12 @@ function DependentForm({ source, quotedAge, onFinished }) {
 }
 
 export function DependentFormScreen({ navigation, route }) {
-  const { clientId, dependentId, quote, personIndex = 1 } = route.params;
+  const { clientId, dependentId, quote, beneficiaryIndex } = route.params;
   const { t } = useTranslation();
   const query = useDependentFormSource({ clientId, dependentId });
 
   function openNextQuoteStep() {
-    const { name, params } = getNextQuoteRoute({ clientId, quote, personIndex });
+    const { name, params } = getNextQuoteRoute({ clientId, quote, beneficiaryIndex });
     navigation.replace(name, params);
   }
 
@@ -86,14 +86,14 @@ export function DependentFormScreen({ navigation, route }) {
     <>
       <AppBar
         title={dependentId ? t('clients.dependent.editTitle') : t('clients.dependent.newTitle')}
-        subtitle={quote ? describeQuoteStep(t, quote, personIndex) : query.data?.clientName}
+        subtitle={quote ? describeQuoteStep(t, quote, beneficiaryIndex) : query.data?.clientName}
         actions={quote && <SkipButton onPress={openNextQuoteStep} />}
       />
       <QueryBoundary query={query}>
         {(source) => (
           <DependentForm
             source={source}
-            quotedAge={quote?.ages[personIndex]}
+            quotedAge={quote?.ages[beneficiaryIndex]}
             onFinished={quote ? openNextQuoteStep : navigation.goBack}
           />
         )}

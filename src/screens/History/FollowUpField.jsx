@@ -78,6 +78,7 @@ export function FollowUpField({ canRemind }) {
           onPress={openPicker}
         />
       </View>
+      {error && <Notice tone="error" message={translateFieldError(error)} />}
       {value && (
         <SelectedFollowUp
           followUpAt={value}
@@ -85,7 +86,6 @@ export function FollowUpField({ canRemind }) {
           onRemove={() => setValue(null)}
         />
       )}
-      {error && <Notice tone="error" message={translateFieldError(error)} />}
       {isPickerOpen && (
         <FollowUpPicker
           followUpAt={value}

@@ -10,7 +10,7 @@ import { Notice } from '@components/molecules/Notice';
 import { useServices } from '@context/ServicesContext';
 import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
-import { radius, spacing } from '@themes/metrics';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@themes/metrics';
 
 const ICON_BY_OUTCOME = {
   not_home: 'door-closed',
@@ -33,9 +33,10 @@ function OutcomeOption({ outcome, isSelected, onPress }) {
     >
       <Icon
         name={isSelected ? 'check-circle' : ICON_BY_OUTCOME[outcome]}
+        size={20}
         color={isSelected ? 'primary' : 'onSurfaceVariant'}
       />
-      <Text weight="semibold" align="center" color={isSelected ? 'primary' : 'onSurface'}>
+      <Text variant="caption" weight="semibold" color={isSelected ? 'primary' : 'onSurface'}>
         {label}
       </Text>
     </Touchable>
@@ -76,11 +77,12 @@ const createStyles = ({ colors }) => ({
   option: {
     flexGrow: 1,
     minWidth: '48%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderWidth: 1,
     borderRadius: radius.control,
     borderColor: colors.outlineVariant,

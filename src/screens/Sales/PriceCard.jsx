@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@components/atoms/Text';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useTranslation } from '@hooks/useTranslation';
-import { describePlan, joinPhrases } from '@i18n/descriptions';
+import { describeBeneficiary, describePlan, joinPhrases } from '@i18n/descriptions';
 import { spacing } from '@themes/metrics';
 
-import { describeBeneficiary } from './saleDescriptions';
-
-/** A snapshot's plan, the price of each beneficiary and the total. `note` follows the people. */
+/** A snapshot's plan, the price of each beneficiary and the total. `note` follows the list. */
 export function PriceCard({ snapshot, note }) {
   const { t } = useTranslation();
   const { plan, region, beneficiaries, monthlyTotalCents } = snapshot;
@@ -34,10 +32,8 @@ export function PriceCard({ snapshot, note }) {
         ))}
         {note ? <Text variant="caption">{note}</Text> : null}
       </View>
-      <View accessible style={[styles.section, styles.row]}>
-        <Text weight="semibold" style={styles.label}>
-          {t('sales.monthlyTotal')}
-        </Text>
+      <View accessible style={[styles.section, styles.total]}>
+        <Text weight="semibold">{t('sales.monthlyTotal')}</Text>
         <Text variant="headline" color="primary">
           {formatMoney(monthlyTotalCents)}
         </Text>
@@ -52,4 +48,11 @@ const styles = StyleSheet.create({
   beneficiaries: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

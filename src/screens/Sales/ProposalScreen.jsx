@@ -8,18 +8,17 @@ import { QueryBoundary } from '@components/molecules/QueryBoundary';
 import { ScrollContent } from '@components/molecules/ScrollContent';
 import { useProposal } from '@hooks/useProposal';
 import { useTranslation } from '@hooks/useTranslation';
+import { describeMissingAges } from '@i18n/descriptions';
 
 import { PricedProposal } from './proposal/PricedProposal';
 import { SaleAppBar } from './SaleAppBar';
-import { openNewSimulation } from './saleNavigation';
+import { openNewSimulation } from './openNewSimulation';
 
 function UnpricedProposal({ proposal: { sale, missingAges } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const message =
-    missingAges.length > 0
-      ? t('common.noPriceForAge', { age: missingAges.join(', ') })
-      : t('sales.proposal.withdrawn');
+    missingAges.length > 0 ? describeMissingAges(t, missingAges) : t('sales.proposal.withdrawn');
   return (
     <>
       <ScrollContent>
@@ -32,7 +31,7 @@ function UnpricedProposal({ proposal: { sale, missingAges } }) {
       <BottomBar>
         <Button
           icon="calculator-variant-outline"
-          label={t('sales.proposal.newSimulation')}
+          label={t('clients.detail.newSimulation')}
           onPress={() =>
             openNewSimulation(navigation, { sale, previousSaleId: sale.previousSaleId })
           }

@@ -1,5 +1,4 @@
 import { SALE_STATUSES } from '@soleira/domain';
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/atoms/Button';
@@ -11,6 +10,7 @@ import { SearchField } from '@components/molecules/SearchField';
 import { DecisionQueueCard } from '@components/organisms/DecisionQueueCard';
 import { OfflineBanner } from '@components/organisms/OfflineBanner';
 import { RepFilter } from '@components/organisms/RepFilter';
+import { useListFilters } from '@hooks/useListFilters';
 import { useSaleList } from '@hooks/useSales';
 import { useToday } from '@hooks/useToday';
 import { useTranslation } from '@hooks/useTranslation';
@@ -19,7 +19,8 @@ import { spacing } from '@themes/metrics';
 import { PeriodFilter } from './list/PeriodFilter';
 import { resolveDateRange } from './list/periods';
 import { SaleList } from './list/SaleList';
-import { useSaleFilters } from './list/useSaleFilters';
+
+const EMPTY_FILTERS = { search: '', period: null, status: null, ownerId: null };
 
 function FilterBar({ filters, onChange }) {
   const { t } = useTranslation();
@@ -43,14 +44,13 @@ function FilterBar({ filters, onChange }) {
 export function SaleListScreen({ route, navigation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { filters, isFiltered, updateFilters, clearFilters } = useSaleFilters(route.params);
+  const { listRef, filters, isFiltered, updateFilters, clearFilters } = useListFilters(
+    EMPTY_FILTERS,
+    route.params,
+  );
   const { period, ...criteria } = filters;
   const query = useSaleList({ ...criteria, dateRange: resolveDateRange(period, today) });
-  const listRef = useRef(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filters]);
+  const hasNoSales = !isFiltered && !query.isPlaceholderData && query.data?.length === 0;
 
   const emptyState = isFiltered ? (
     <EmptyState
@@ -84,7 +84,7 @@ export function SaleListScreen({ route, navigation }) {
         />
       </AppBar>
       <OfflineBanner />
-      <FilterBar filters={filters} onChange={updateFilters} />
+      {!hasNoSales && <FilterBar filters={filters} onChange={updateFilters} />}
       <SaleList
         ref={listRef}
         query={query}

@@ -16,7 +16,7 @@ import { useTranslation } from '@hooks/useTranslation';
 import { radius, spacing } from '@themes/metrics';
 
 import { DocumentRow } from './DocumentRow';
-import { describeOffer } from './saleDescriptions';
+import { describeOffer } from './describeOffer';
 import { DeliveryStatus } from './signing/DeliveryStatus';
 
 function SuccessHeader({ snapshot }) {

@@ -9,10 +9,10 @@ import { QueryBoundary } from '@components/molecules/QueryBoundary';
 import { ScrollContent } from '@components/molecules/ScrollContent';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useDateFormatters } from '@hooks/useDateFormatters';
-import { useProposal } from '@hooks/useProposal';
+import { useFrozenProposal } from '@hooks/useProposal';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { describeOffer } from './saleDescriptions';
+import { describeOffer } from './describeOffer';
 import { BandPriceCard } from './signing/BandPriceCard';
 import { UnsignableProposal } from './signing/UnsignableProposal';
 
@@ -50,12 +50,12 @@ function ContractTerms({ snapshot, onContinue }) {
 export function TermsScreen({ route, navigation }) {
   const { saleId } = route.params;
   const { t } = useTranslation();
-  const query = useProposal(saleId);
+  const { query, isSignable } = useFrozenProposal(saleId);
   return (
     <>
       <AppBar title={t('sales.terms.title')} />
       <QueryBoundary query={query}>
-        {({ isSignable, issuedSnapshot }) =>
+        {({ issuedSnapshot }) =>
           isSignable ? (
             <ContractTerms
               snapshot={issuedSnapshot}

@@ -13,12 +13,12 @@ export function ClientPickerScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useClientSearch({ searchText });
-  const emptyStateKey = searchText.trim() === '' ? 'empty' : 'noResults';
+  const isSearching = searchText.trim() !== '';
   return (
     <>
       <AppBar title={t('simulation.clientPicker.title')}>
         <SearchField
-          placeholder={t('simulation.clientPicker.search')}
+          placeholder={t('clients.list.search')}
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -34,13 +34,21 @@ export function ClientPickerScreen({ navigation }) {
         emptyState={
           <EmptyState
             icon="account-search-outline"
-            title={t(`simulation.clientPicker.${emptyStateKey}.title`)}
-            message={t(`simulation.clientPicker.${emptyStateKey}.message`)}
+            title={
+              isSearching
+                ? t('clients.list.noResultsTitle')
+                : t('simulation.clientPicker.empty.title')
+            }
+            message={
+              isSearching
+                ? t('clients.list.noResultsMessage')
+                : t('simulation.clientPicker.empty.message')
+            }
           >
             <Button
               icon="plus"
               label={t('common.actions.newClient')}
-              onPress={() => navigation.navigate('ClientForm', {})}
+              onPress={() => navigation.navigate('ClientForm')}
             />
           </EmptyState>
         }

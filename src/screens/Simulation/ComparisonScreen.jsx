@@ -8,10 +8,12 @@ import { usePlanChoice } from '@hooks/usePlanChoice';
 import { useComparison, useProposePlan, useSaveSimulation } from '@hooks/useSimulations';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
+import { replaceTopRoutes } from '@screens/stackActions';
 
-import { ComparisonView } from './ComparisonView';
-import { OutdatedSimulation } from './OutdatedSimulation';
-import { replaceSimulationRoutes } from './stackActions';
+import { ComparisonView } from './comparison/ComparisonView';
+import { OutdatedSimulation } from './comparison/OutdatedSimulation';
+
+const SIMULATION_ROUTES = ['ClientPicker', 'Simulation', 'Comparison'];
 
 function ComparisonActions({ comparison, planChoice, previousSaleId }) {
   const { t } = useTranslation();
@@ -28,18 +30,18 @@ function ComparisonActions({ comparison, planChoice, previousSaleId }) {
     saveAction.runAction(simulationInput, { onSuccess });
   }
 
-  function openProposal(sale) {
-    navigation.dispatch(replaceSimulationRoutes('Proposal', { saleId: sale.id }));
+  function replaceSimulationRoutes(name, params) {
+    navigation.dispatch(replaceTopRoutes(SIMULATION_ROUTES, { name, params }));
   }
 
   function createProposal() {
     const input = { ...simulationInput, planId: chosenPlan.id, previousSaleId };
-    proposeAction.runAction(input, { onSuccess: openProposal });
+    const onSuccess = (sale) => replaceSimulationRoutes('Proposal', { saleId: sale.id });
+    proposeAction.runAction(input, { onSuccess });
   }
 
   function openPlanList() {
-    const params = { clientId, selection, previousSaleId };
-    navigation.dispatch(replaceSimulationRoutes('Simulation', params));
+    replaceSimulationRoutes('Simulation', { clientId, selection, previousSaleId });
   }
 
   if (!hasPricedPlans) {

@@ -13,10 +13,10 @@ import { usePlanSelection, useQuoteInputs } from '@hooks/usePlanSelection';
 import { useQuoteAges } from '@hooks/useQuoteAges';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { AgeFields } from './AgeFields';
-import { NoCatalogState } from './NoCatalogState';
-import { PlanList } from './PlanList';
-import { SelectionBar } from './SelectionBar';
+import { AgeFields } from './selection/AgeFields';
+import { NoCatalogState } from './selection/NoCatalogState';
+import { PlanList } from './selection/PlanList';
+import { SelectionBar } from './selection/SelectionBar';
 
 function NoAgesState({ hasInvalidAge }) {
   const { t } = useTranslation();

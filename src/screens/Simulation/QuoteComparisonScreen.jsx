@@ -9,7 +9,7 @@ import { usePlanChoice } from '@hooks/usePlanChoice';
 import { useQuoteComparison } from '@hooks/useSimulations';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { ComparisonView } from './ComparisonView';
+import { ComparisonView } from './comparison/ComparisonView';
 
 function QuoteActions({ quote, planChoice }) {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { useBeneficiarySelection } from '@hooks/useBeneficiarySelection';
 import { usePlanSelection, useSimulationInputs } from '@hooks/usePlanSelection';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { BeneficiaryChips } from './BeneficiaryChips';
-import { NoCatalogState } from './NoCatalogState';
-import { PlanList } from './PlanList';
-import { SelectionBar } from './SelectionBar';
+import { BeneficiaryChips } from './selection/BeneficiaryChips';
+import { NoCatalogState } from './selection/NoCatalogState';
+import { PlanList } from './selection/PlanList';
+import { SelectionBar } from './selection/SelectionBar';
 
 function Simulation({ inputs, initialSelection, previousSaleId }) {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
-import { formatMoney } from '@soleira/domain';
+import { describeMissingAges, describeMonthlyTotal } from '@i18n/descriptions';
 
 /** Returns the monthly total, or the ages that have no price. */
 export function describeQuotePrice(t, { monthlyTotalCents, missingAges }) {
   return monthlyTotalCents === null
-    ? t('common.noPriceForAge', { age: missingAges.join(', ') })
-    : `${formatMoney(monthlyTotalCents)} ${t('common.perMonth')}`;
+    ? describeMissingAges(t, missingAges)
+    : describeMonthlyTotal(t, monthlyTotalCents);
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSaleSnapshot } from '../../../domain/test/builders';
 import { buildRaisedCatalog } from '../../support/catalogChanges';
 import { openSale, rejectSale } from '../../support/flows/sales';
-import { answerDialog, pressButton } from '../../support/interactions';
+import { answerDialog, fillField, pressButton } from '../../support/interactions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { limitToPath, respondWith } from '../../support/serverFaults';
 import { startTestServer } from '../../support/testServer';
@@ -119,4 +119,15 @@ test('shows the decision that someone else made first', async () => {
 
   expect(await screen.findByText('Someone has already decided this sale.')).toBeOnTheScreen();
   expect(await screen.findByText('Missing document.')).toBeOnTheScreen();
+});
+
+test('asks before leaving with a typed reason', async () => {
+  await renderReview();
+  await pressButton('Reject');
+  await fillField('Reason for rejection', 'Wrong birth date.');
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });

@@ -1,26 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { cancelSale } from '@repositories/sales';
-import { generateProposal } from '@services/documents/salePdfs';
-
-import { buildRaisedCatalog } from '../../support/catalogChanges';
 import { createFaultySqlite } from '../../support/faultySqlite';
-import { drawStroke, openProposal, openSignaturePad, signOnPad } from '../../support/flows/sales';
+import { drawStroke, signOnPad } from '../../support/flows/sales';
 import { leaveAppFor } from '../../support/flows/session';
 import { answerDialog, pressButton } from '../../support/interactions';
-import { addProposal } from '../../support/localRecords';
 import { unlock } from '../../support/renderApp';
-import { renderAppWithSale, runOnSecondPhone, syncApp } from '../../support/saleScenarios';
 import { MINUTE_MS } from '../../support/syncScenarios';
-
-const PROPOSAL_NUMBER = /^2027-\d{8}$/;
-
-async function renderSignaturePad(services) {
-  const app = await renderAppWithSale(addProposal, { services });
-  await openProposal();
-  await openSignaturePad();
-  return { ...app, getStatus: () => app.selectRows('SELECT status FROM sales')[0].status };
-}
+import { PROPOSAL_NUMBER, renderSignaturePad } from './support';
 
 test('refuses dots as a signature', async () => {
   const { getStatus } = await renderSignaturePad();
@@ -117,42 +103,6 @@ test('signs the sale even when no PDF can be created', async () => {
   await signOnPad();
 
   expect(await screen.findByText(PROPOSAL_NUMBER)).toBeOnTheScreen();
-});
-
-test('signs the total on the pad when a pull reprices the proposal', async () => {
-  const app = await renderSignaturePad();
-  const { server, sale } = app;
-  server.publishCatalog(buildRaisedCatalog());
-  await runOnSecondPhone(server, 'supervisor', (store) =>
-    generateProposal(store, { saleId: sale.id, language: 'en' }),
-  );
-  await syncApp(app);
-
-  await signOnPad();
-
-  await screen.findByText(PROPOSAL_NUMBER);
-  expect(server.findRecord('sale', sale.id).monthlyTotalCents).toBe(32000);
-});
-
-test('submits the sale when a pull removes its client during signing', async () => {
-  const app = await renderSignaturePad();
-  app.server.updateClient(app.sale.clientId, { ownerId: app.server.users.teammate.id });
-  await syncApp(app);
-
-  await signOnPad();
-
-  expect(await screen.findByText(PROPOSAL_NUMBER)).toBeOnTheScreen();
-});
-
-test('keeps the contract when a pull cancels the sale during signing', async () => {
-  const app = await renderSignaturePad();
-  await runOnSecondPhone(app.server, 'supervisor', (store) => cancelSale(store, app.sale.id));
-  await syncApp(app);
-
-  await signOnPad();
-
-  expect(await screen.findByText('Saved, but not submitted')).toBeOnTheScreen();
-  expect(app.selectRows("SELECT 1 FROM outbox WHERE kind = 'sign'")).toHaveLength(1);
 });
 
 test('Done returns to the screen that preceded the sale', async () => {

@@ -13,7 +13,7 @@ test('picking a client pre-fills the beneficiaries and their ages', async () => 
   await renderFamily();
   await openClientPicker();
 
-  await fillField('Search by name or CPF', 'albuquerque marina');
+  await fillField('Name, CPF, phone or address', 'albuquerque marina');
   await pressText('Marina Albuquerque');
 
   expect(await screen.findByRole('checkbox', { name: 'Marina, 38' })).toBeChecked();
@@ -24,7 +24,7 @@ test('says when the search matches no client', async () => {
   await renderFamily();
   await openClientPicker();
 
-  await fillField('Search by name or CPF', 'zuleica');
+  await fillField('Name, CPF, phone or address', 'zuleica');
 
   expect(await screen.findByText('No clients found')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ async function renderComparison(options) {
 
 async function createProposal() {
   await pressButton('Create proposal');
-  await screen.findByRole('heading', { name: 'Proposal' });
+  await screen.findByText('Generate proposal PDF');
 }
 
 describe('table', () => {

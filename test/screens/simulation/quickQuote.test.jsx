@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBirthDate, buildTaxId } from '../../../domain/test/builders';
 import { fillClientForm, fillDependentForm } from '../../support/flows/clients';
@@ -74,6 +74,28 @@ describe('prices', () => {
     await quoteAges(38);
 
     expect(await findPlanCard('Vida Plena')).toHaveTextContent(/R\$ 440,00/);
+  });
+});
+
+describe('an age field', () => {
+  test('stops selecting its text once it has the focus', async () => {
+    await renderFamily();
+    await quoteAges(38);
+
+    await fireEventAsync(screen.getByLabelText("Holder's age"), 'focus');
+
+    expect(screen.getByLabelText("Holder's age")).toHaveProp('selectTextOnFocus', false);
+  });
+
+  test("labels the iOS number pad's button with the app's text", async () => {
+    await renderFamily();
+
+    await quoteAges(38);
+
+    expect(screen.getByLabelText("Holder's age")).toHaveProp(
+      'inputAccessoryViewButtonLabel',
+      'Done',
+    );
   });
 });
 

@@ -63,7 +63,7 @@ describe('plan list', () => {
 });
 
 describe('beneficiaries', () => {
-  test('unselecting a dependent reprices the plans', async () => {
+  test('deselecting a dependent reprices the plans', async () => {
     await renderSimulation();
 
     await pressControl('checkbox', 'Davi, 7');
@@ -71,7 +71,7 @@ describe('beneficiaries', () => {
     expect(await findPlanCard('Vida Plena')).toHaveTextContent(/R\$ 220,00/);
   });
 
-  test('the holder cannot be unselected', async () => {
+  test('the holder cannot be deselected', async () => {
     await renderSimulation();
 
     await pressControl('checkbox', 'Marina, 38');

@@ -5,10 +5,11 @@ import { IconButton } from '@components/atoms/IconButton';
 import { OptionSheet } from '@components/molecules/OptionSheet';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { useCurrentUser } from '@context/StoreContext';
-import { useClientDeletion, useClientReassignment } from '@hooks/useClientDetail';
-import { useTeamMembers } from '@hooks/useTeamMembers';
+import { useClientDeletion } from '@hooks/useClientDetail';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
+
+import { ReassignmentSheet } from './ReassignmentSheet';
 
 export function ClientMenu({ client, hasSignedSale }) {
   const { t, translateError } = useTranslation();
@@ -16,12 +17,10 @@ export function ClientMenu({ client, hasSignedSale }) {
   const askConfirmation = useConfirmation();
   const { showSuccess } = useToast();
   const { role } = useCurrentUser();
-  const { data: members = [] } = useTeamMembers();
   const deletion = useClientDeletion();
-  const reassignment = useClientReassignment();
   const [openSheet, setOpenSheet] = useState(null);
 
-  function explainRefusal() {
+  function showDeletionRefusal() {
     askConfirmation({
       title: t('clients.deletion.refusedTitle'),
       message: translateError('client_has_signed_sale'),
@@ -46,24 +45,9 @@ export function ClientMenu({ client, hasSignedSale }) {
     });
   }
 
-  async function confirmReassignment(ownerId) {
-    if (ownerId === client.ownerId) return;
-    const repName = members.find((member) => member.id === ownerId).name;
-    const isConfirmed = await askConfirmation({
-      title: t('clients.reassignment.title', { repName }),
-      message: t('clients.reassignment.message', { repName, name: client.name }),
-      confirmLabel: t('clients.reassignment.confirm'),
-    });
-    if (!isConfirmed) return;
-    reassignment.runAction(
-      { clientIds: [client.id], ownerId },
-      { onSuccess: () => showSuccess(t('clients.reassignment.done', { repName })) },
-    );
-  }
-
   function handleMenuAction(action) {
-    if (action === 'reassign') setOpenSheet('owners');
-    else if (hasSignedSale) explainRefusal();
+    if (action === 'reassign') setOpenSheet('reassignment');
+    else if (hasSignedSale) showDeletionRefusal();
     else confirmDeletion();
   }
 
@@ -92,16 +76,8 @@ export function ClientMenu({ client, hasSignedSale }) {
           onClose={() => setOpenSheet(null)}
         />
       )}
-      {openSheet === 'owners' && (
-        <OptionSheet
-          title={t('clients.reassignment.chooseRep')}
-          options={members
-            .filter((member) => member.active)
-            .map(({ id, name }) => ({ value: id, label: name }))}
-          value={client.ownerId}
-          onSelect={confirmReassignment}
-          onClose={() => setOpenSheet(null)}
-        />
+      {openSheet === 'reassignment' && (
+        <ReassignmentSheet client={client} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

@@ -8,12 +8,12 @@ import { ListRow } from '@components/molecules/ListRow';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useToday } from '@hooks/useToday';
 import { useTranslation } from '@hooks/useTranslation';
-import { joinPhrases } from '@i18n/descriptions';
+import { describeBeneficiary } from '@i18n/descriptions';
 import { spacing } from '@themes/metrics';
 
-function Explanation({ text }) {
+function Hint({ text }) {
   return (
-    <Text variant="caption" style={styles.explanation}>
+    <Text variant="caption" style={styles.hint}>
       {text}
     </Text>
   );
@@ -41,16 +41,13 @@ export function DependentsCard({ clientId, dependents }) {
         )
       }
     >
-      {dependents.length === 0 && <Explanation text={t('clients.detail.dependentsEmpty')} />}
-      {isAtLimit && <Explanation text={translateError('dependent_limit')} />}
+      {dependents.length === 0 && <Hint text={t('clients.detail.dependentsEmpty')} />}
+      {isAtLimit && <Hint text={translateError('dependent_limit')} />}
       {dependents.map(({ id, name, relationship, birthDate }) => (
         <ListRow
           key={id}
           title={name}
-          subtitle={joinPhrases(
-            t(`common.relationship.${relationship}`),
-            t('common.age', { count: calculateAge(birthDate, today) }),
-          )}
+          subtitle={describeBeneficiary(t, { relationship, age: calculateAge(birthDate, today) })}
           onPress={() => openForm(id)}
         />
       ))}
@@ -59,5 +56,5 @@ export function DependentsCard({ clientId, dependents }) {
 }
 
 const styles = StyleSheet.create({
-  explanation: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,6 +1,6 @@
 import { pickFields, STATE_CODES } from '@soleira/domain';
 import { useFormikContext } from 'formik';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChoiceField } from '@components/forms/ChoiceField';
 import { useFieldSequence } from '@components/forms/FieldSequenceContext';
@@ -10,17 +10,20 @@ import { SectionCard } from '@components/molecules/SectionCard';
 import { useTranslation } from '@hooks/useTranslation';
 import { joinPhrases } from '@i18n/descriptions';
 import { spacing } from '@themes/metrics';
+import { MAX_FONT_SCALE } from '@themes/typography';
 
 import { GeotagField } from './GeotagField';
 import { Suggestion } from './Suggestion';
 
 const STREET_FIELDS = ['street', 'district', 'city', 'state', 'postalCode'];
+const MIN_POSTAL_CODE_WIDTH = 116;
 const STATE_OPTIONS = STATE_CODES.map((code) => ({ value: code, label: code }));
 
 export function AddressSection({ previousClient }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
   const { focusField } = useFieldSequence();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   function reusePreviousStreet() {
     setValues({ ...values, ...pickFields(previousClient, STREET_FIELDS) });
@@ -46,7 +49,11 @@ export function AddressSection({ previousClient }) {
           placeholder={t('clients.form.numberPlaceholder')}
           style={styles.wideField}
         />
-        <InputField name="postalCode" mask={postalCodeMask} style={styles.wideField} />
+        <InputField
+          name="postalCode"
+          mask={postalCodeMask}
+          style={[styles.wideField, { minWidth: MIN_POSTAL_CODE_WIDTH * fontScale }]}
+        />
       </View>
       <InputField name="complement" isOptional />
       <InputField name="district" autoCapitalize="words" />

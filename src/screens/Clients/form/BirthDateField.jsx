@@ -26,8 +26,8 @@ function describeQuotedAge(t, quotedAge, age) {
     : t('clients.quote.differentAge', options);
 }
 
-/** @param {number} props.typicalAge Where the picker opens when there is no date or quoted age. */
-export function BirthDateField({ quotedAge, typicalAge }) {
+/** @param {number} props.defaultAge Sets the picker's initial date if there is no date or quoted age. */
+export function BirthDateField({ quotedAge, defaultAge }) {
   const { t } = useTranslation();
   const today = useToday();
   const [{ value }, , { setValue }] = useField('birthDate');
@@ -70,7 +70,7 @@ export function BirthDateField({ quotedAge, typicalAge }) {
       {isPickerOpen && (
         <DateTimeDialog
           title={t('common.fields.birthDate')}
-          value={toLocalDate(age === null ? getBirthday(today, -(quotedAge ?? typicalAge)) : value)}
+          value={toLocalDate(age === null ? getBirthday(today, -(quotedAge ?? defaultAge)) : value)}
           minimumDate={toLocalDate(getBirthday(today, -LIMITS.age))}
           maximumDate={toLocalDate(today)}
           onConfirm={handlePickedDate}

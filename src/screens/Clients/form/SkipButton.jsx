@@ -5,7 +5,7 @@ import { Touchable } from '@components/atoms/Touchable';
 import { useTranslation } from '@hooks/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@themes/metrics';
 
-/** An app bar action that leaves one person of a quote unregistered. */
+/** An app bar action that leaves one beneficiary of a quote unregistered. */
 export function SkipButton({ onPress }) {
   const { t } = useTranslation();
   return (

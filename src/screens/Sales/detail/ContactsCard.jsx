@@ -20,7 +20,7 @@ export function ContactsCard({ detail: { sale, contacts } }) {
       <Button
         variant="outlined"
         icon="note-edit-outline"
-        label={t('sales.detail.logContact')}
+        label={t('history.logContact')}
         onPress={() => navigation.navigate('LogContact', parameters)}
       />
     </SectionCard>

@@ -6,10 +6,10 @@ import { ListRow } from '@components/molecules/ListRow';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
+import { describeBeneficiary } from '@i18n/descriptions';
 import { radius } from '@themes/metrics';
 
 import { PriceCard } from '../PriceCard';
-import { describeBeneficiary } from '../saleDescriptions';
 import { ScheduleCard } from '../ScheduleCard';
 
 function SignatureCard({ signature, holder }) {
@@ -48,7 +48,7 @@ function BeneficiariesCard({ beneficiaries }) {
   );
 }
 
-/** What was sold. A signed sale shows only its snapshot, never the people as they are today. */
+/** A signed sale shows only its snapshot, never the current client and dependent records. */
 export function ContractCards({ detail: { sale, snapshot, signature, currentBeneficiaries } }) {
   return (
     <>

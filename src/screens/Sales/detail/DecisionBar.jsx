@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { Button } from '@components/atoms/Button';
 import { BottomBar } from '@components/molecules/BottomBar';
 import { useConfirmation } from '@context/ConfirmationContext';
+import { useDiscardConfirmation } from '@hooks/forms/useDiscardConfirmation';
 import { useDecideSale } from '@hooks/useSales';
-import { useSyncStatus } from '@hooks/useSync';
+import { useIsOnline } from '@hooks/useSync';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
 
@@ -14,11 +15,12 @@ import { RejectSheet } from './RejectSheet';
 export function DecisionBar({ detail: { sale, client, review } }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const askConfirmation = useConfirmation();
   const { runAction: decideSale, isRunning: isApproving } = useDecideSale();
   const [isRejecting, setIsRejecting] = useState(false);
   const [reason, setReason] = useState('');
+  useDiscardConfirmation({ isChanged: reason.trim() !== '' });
 
   async function approveSale() {
     const isConfirmed = await askConfirmation({

@@ -7,7 +7,7 @@ import { useCancelSale, useReplaceSale } from '@hooks/useSales';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
 
-import { openNewSimulation } from '../saleNavigation';
+import { openNewSimulation } from '../openNewSimulation';
 import { DecisionBar } from './DecisionBar';
 
 function OpenSaleBar({ sale }) {
@@ -52,7 +52,7 @@ function RejectedSaleBar({ sale }) {
   const { showError } = useToast();
   const { runAction: replaceSale, isRunning } = useReplaceSale();
 
-  function proposeAgain() {
+  function openReplacementSale() {
     return replaceSale(sale.id, {
       onSuccess: ({ id }) => navigation.navigate('Proposal', { saleId: id }),
       onError(error) {
@@ -65,7 +65,11 @@ function RejectedSaleBar({ sale }) {
 
   return (
     <BottomBar>
-      <Button label={t('sales.detail.proposeAgain')} isLoading={isRunning} onPress={proposeAgain} />
+      <Button
+        label={t('sales.detail.proposeAgain')}
+        isLoading={isRunning}
+        onPress={openReplacementSale}
+      />
     </BottomBar>
   );
 }

@@ -1,14 +1,14 @@
 import { addCalendarDays } from '@soleira/domain';
 
-function getMonthUntil(lastDate) {
+function getMonthToDate(lastDate) {
   return { firstDate: `${lastDate.slice(0, 7)}-01`, lastDate };
 }
 
 const DATE_RANGE_BY_PRESET = {
   today: (today) => ({ firstDate: today, lastDate: today }),
   last7Days: (today) => ({ firstDate: addCalendarDays(today, -6), lastDate: today }),
-  thisMonth: getMonthUntil,
-  lastMonth: (today) => getMonthUntil(addCalendarDays(getMonthUntil(today).firstDate, -1)),
+  thisMonth: getMonthToDate,
+  lastMonth: (today) => getMonthToDate(addCalendarDays(getMonthToDate(today).firstDate, -1)),
 };
 
 export const PERIOD_PRESETS = Object.keys(DATE_RANGE_BY_PRESET);

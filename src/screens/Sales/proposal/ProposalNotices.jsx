@@ -34,7 +34,7 @@ export function ChangeNotice({ proposal }) {
   );
 }
 
-/** Keeps the reason for the previous sale's rejection in view while the rep corrects it. */
+/** Shows the `rejectReason` of the sale that this one replaces. */
 export function CorrectionNotice({ proposal: { sale, previousRejectReason } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -22,7 +22,7 @@ function getStage(deliveryState, { isOnline, errorCode }) {
   return isOnline && !errorCode ? 'sending' : 'saved';
 }
 
-/** The contract's number, and how far it has got on its way to the server. */
+/** The contract's number and the delivery state of its signing operation. */
 export function DeliveryStatus({ deliveryState, proposalNo }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -12,14 +12,16 @@ import { useLandscape } from '@hooks/useLandscape';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
-import { describeOffer } from '../saleDescriptions';
+import { describeOffer } from '../describeOffer';
 import { SignatureCanvas } from './SignatureCanvas';
 import { useSignaturePad } from './useSignaturePad';
 
 // Larger text would leave too little height to sign in.
 const MAX_TEXT_SCALE = 1.2;
+// The contract scales the image to a fixed height, so a taller canvas would shrink the signature.
+const MIN_CANVAS_ASPECT_RATIO = 3 / 2;
 
-export function SignaturePad({ sale, snapshot }) {
+export function SignaturePad({ sale, snapshot, onInkChange }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const navigation = useNavigation();
@@ -28,7 +30,18 @@ export function SignaturePad({ sale, snapshot }) {
   const { width, height } = useWindowDimensions();
   const isPortraitWindow = height > width;
   const { canvasRef, canvasKey, errorMessage, isSaving, addStroke, clearInk, submitSignature } =
-    useSignaturePad(sale);
+    useSignaturePad(sale, onInkChange);
+  const message = (
+    <Text
+      variant="caption"
+      weight={errorMessage ? 'semibold' : 'regular'}
+      color={errorMessage ? 'error' : 'onSurfaceVariant'}
+      style={isPortraitWindow ? styles.portraitMessage : styles.fill}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+    >
+      {errorMessage ?? t('sales.signature.consent')}
+    </Text>
+  );
   return (
     <SafeAreaView style={styles.pad}>
       {isLandscape && <StatusBar hidden />}
@@ -54,7 +67,7 @@ export function SignaturePad({ sale, snapshot }) {
           </Text>
         </View>
       </View>
-      <View style={isPortraitWindow ? styles.portraitCanvas : styles.fill}>
+      <View style={[styles.canvas, { maxHeight: width / MIN_CANVAS_ASPECT_RATIO }]}>
         <SignatureCanvas
           key={canvasKey}
           canvasRef={canvasRef}
@@ -62,7 +75,8 @@ export function SignaturePad({ sale, snapshot }) {
           onStrokeEnd={addStroke}
         />
       </View>
-      <View style={isPortraitWindow ? styles.portraitFooter : styles.footer}>
+      {isPortraitWindow && message}
+      <View style={styles.footer}>
         <Button
           variant="outlined"
           icon="eraser"
@@ -70,16 +84,13 @@ export function SignaturePad({ sale, snapshot }) {
           disabled={isSaving}
           onPress={clearInk}
         />
-        <Text
-          variant="caption"
-          weight={errorMessage ? 'semibold' : 'regular'}
-          color={errorMessage ? 'error' : 'onSurfaceVariant'}
-          style={isPortraitWindow ? styles.portraitMessage : styles.fill}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        >
-          {errorMessage ?? t('sales.signature.consent')}
-        </Text>
-        <Button label={t('sales.signature.sign')} isLoading={isSaving} onPress={submitSignature} />
+        {!isPortraitWindow && message}
+        <Button
+          label={t('sales.signature.sign')}
+          isLoading={isSaving}
+          onPress={submitSignature}
+          style={isPortraitWindow && styles.fill}
+        />
       </View>
     </SafeAreaView>
   );
@@ -90,7 +101,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  portraitCanvas: { aspectRatio: 3 / 2, marginVertical: 'auto' },
-  portraitFooter: { gap: spacing.md },
+  canvas: { flex: 1, marginVertical: 'auto' },
   portraitMessage: { minHeight: 40, textAlign: 'center' },
 });

@@ -5,7 +5,7 @@ import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollContent } from '@components/molecules/ScrollContent';
 import { useTranslation } from '@hooks/useTranslation';
 
-/** Replaces the terms or the pad when the proposal changed on the way to them. */
+/** Replaces the terms or the pad when their proposal can no longer be signed. */
 export function UnsignableProposal({ saleId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,9 +6,18 @@ import { useConfirmation } from '@context/ConfirmationContext';
 import { useServices } from '@context/ServicesContext';
 import { useSignSale } from '@hooks/useProposal';
 import { useTranslation } from '@hooks/useTranslation';
+import { replaceTopRoutes } from '@screens/stackActions';
 
-import { openSaleSigned } from '../saleNavigation';
 import { isSignature } from './signatureStrokes';
+
+const SALE_FLOW_ROUTES = [
+  'Simulation',
+  'Comparison',
+  'SaleDetail',
+  'Proposal',
+  'Terms',
+  'Signature',
+];
 
 function getFailureReason({ code, details }) {
   if (details?.fieldErrors?.signature === 'signature_too_large') return 'tooLarge';
@@ -16,8 +25,12 @@ function getFailureReason({ code, details }) {
   return code === 'signature_blank' ? 'notCaptured' : 'notSaved';
 }
 
-/** The pad's state. The ink stays until the sale is saved or the user chooses to discard it. */
-export function useSignaturePad(sale) {
+/**
+ * The pad's state. The strokes remain until the sale is saved or the user discards them.
+ *
+ * @param {(hasInk: boolean) => void} onInkChange Must keep its identity between renders.
+ */
+export function useSignaturePad(sale, onInkChange) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const navigation = useNavigation();
@@ -42,22 +55,28 @@ export function useSignaturePad(sale) {
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  // Navigates after the render that has turned the guard above off.
+  // Navigates after the render in which `isSigned` disables usePreventRemove.
   useEffect(() => {
     if (!isSigned) return;
     haptics.notifySuccess();
-    openSaleSigned(navigation, sale.id);
+    const signedRoute = { name: 'SaleSigned', params: { saleId: sale.id } };
+    navigation.dispatch(replaceTopRoutes(SALE_FLOW_ROUTES, signedRoute));
   }, [isSigned, haptics, navigation, sale.id]);
 
-  const addStroke = useCallback((extent) => {
-    setStrokeExtents((extents) => [...extents, extent]);
-    setErrorMessage(null);
-  }, []);
+  const addStroke = useCallback(
+    (extent) => {
+      setStrokeExtents((extents) => [...extents, extent]);
+      setErrorMessage(null);
+      onInkChange(true);
+    },
+    [onInkChange],
+  );
 
   function clearInk() {
     setCanvasKey((key) => key + 1);
     setStrokeExtents([]);
     setErrorMessage(null);
+    onInkChange(false);
   }
 
   /** The message goes beside the buttons, because a toast would cover the drawing area. */

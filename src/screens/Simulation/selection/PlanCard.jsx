@@ -1,5 +1,5 @@
 import { formatMoney } from '@soleira/domain';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@components/atoms/Card';
 import { Icon } from '@components/atoms/Icon';
@@ -9,7 +9,10 @@ import { useTranslation } from '@hooks/useTranslation';
 import { describePlan } from '@i18n/descriptions';
 import { radius, spacing } from '@themes/metrics';
 
-import { describeQuotePrice } from './describeQuotePrice';
+import { describeQuotePrice } from '../describeQuotePrice';
+
+// With larger text, a price beside the plan's name would break the name in the middle of a word.
+const MAX_ROW_FONT_SCALE = 1.2;
 
 function getCheckboxIcon({ isPriced, isSelected }) {
   if (!isPriced) return 'checkbox-blank-off-outline';
@@ -22,6 +25,7 @@ export function PlanCard({ quote, isSelected, onToggle }) {
   const { plan, monthlyTotalCents } = quote;
   const isPriced = monthlyTotalCents !== null;
   const price = describeQuotePrice(t, quote);
+  const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   return (
     <Card
       isPadded={false}
@@ -38,13 +42,13 @@ export function PlanCard({ quote, isSelected, onToggle }) {
           color={isSelected ? 'primary' : 'outline'}
         />
         <View style={styles.texts}>
-          <View style={styles.summary}>
-            <View style={styles.names}>
+          <View style={isRow && styles.summary}>
+            <View style={isRow && styles.names}>
               <Text weight="semibold">{plan.name}</Text>
               <Text variant="caption">{plan.operator}</Text>
             </View>
             {isPriced && (
-              <View style={styles.price}>
+              <View style={isRow && styles.price}>
                 <Text variant="heading" color={isSelected ? 'primary' : 'onSurface'}>
                   {formatMoney(monthlyTotalCents)}
                 </Text>
@@ -69,7 +73,7 @@ export function PlanCard({ quote, isSelected, onToggle }) {
 
 const createStyles = ({ colors }) => ({
   card: { padding: spacing.md, gap: spacing.sm, marginBottom: spacing.sm },
-  // The padding gives up what the border gains, so selecting a card moves nothing.
+  // The smaller padding offsets the wider border, so selection does not change the layout.
   selectedCard: { padding: spacing.md - 1, borderWidth: 2, borderColor: colors.primary },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },

@@ -1,12 +1,12 @@
 import { Button } from '@components/atoms/Button';
 import { EmptyState } from '@components/molecules/EmptyState';
 import { ScrollContent } from '@components/molecules/ScrollContent';
-import { useManualSync, useSyncStatus } from '@hooks/useSync';
+import { useIsOnline, useManualSync } from '@hooks/useSync';
 import { useTranslation } from '@hooks/useTranslation';
 
 export function NoCatalogState() {
   const { t } = useTranslation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { syncNow, isRunning } = useManualSync();
   return (
     <ScrollContent>

@@ -49,7 +49,10 @@ function AgeField({ index, field, onChangeText }) {
         placeholderTextColor={isInUse ? colors.onSurfaceVariant : colors.onAppBarVariant}
         inputMode="numeric"
         returnKeyType="done"
-        selectTextOnFocus
+        inputAccessoryViewButtonLabel={t('common.actions.done')}
+        // Android selects the text again at the first layout while focused, which can follow the
+        // first digit: the second digit would replace it, and 38 would be priced as 8.
+        selectTextOnFocus={!isFocused}
         maxFontSizeMultiplier={MAX_FIELD_FONT_SCALE}
         style={[
           styles.input,

@@ -2,10 +2,6 @@ import { formatMoney } from '@soleira/domain';
 
 import { joinPhrases } from '@i18n/descriptions';
 
-export function describeBeneficiary(t, { relationship, age }) {
-  return joinPhrases(t(`common.relationship.${relationship}`), t('common.age', { count: age }));
-}
-
 /** "Essencial · 3 lives", then `separator`, then "R$ 812,40 a month from 1 February 2027". */
 export function describeOffer({ t, formatDate }, snapshot, separator = ' · ') {
   const plan = joinPhrases(
@@ -14,7 +10,8 @@ export function describeOffer({ t, formatDate }, snapshot, separator = ' · ') {
   );
   const price = t('sales.totalFromDate', {
     total: formatMoney(snapshot.monthlyTotalCents),
-    date: formatDate(snapshot.startDate),
+    // No-break spaces keep the date on one line.
+    date: formatDate(snapshot.startDate).replaceAll(' ', '\u00a0'),
   });
   return plan + separator + price;
 }

@@ -13,7 +13,7 @@ import { useDateFormatters } from '@hooks/useDateFormatters';
 import { useTranslation } from '@hooks/useTranslation';
 import { joinPhrases } from '@i18n/descriptions';
 
-/** Takes the place of a saved comparison until it is re-run, so it cannot be shared or proposed. */
+/** Replaces a saved comparison until it is re-run, so it cannot be shared or proposed. */
 export function OutdatedSimulation({ simulation }) {
   const { t } = useTranslation();
   const { formatDay } = useDateFormatters();

@@ -8,7 +8,7 @@ import { useServices } from '@context/ServicesContext';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
-import { describeQuotePrice } from './describeQuotePrice';
+import { describeQuotePrice } from '../describeQuotePrice';
 
 /** The top of a plan's column, which chooses that plan. `quote` is from `summarizeComparison`. */
 export function ComparisonPlanHeader({ quote, totalVariant, isOnlyPlan, isChosen, onChoose }) {
