@@ -26,21 +26,19 @@ export function DateRangeSheet({ initialRange, onApply, onClose }) {
   }
 
   return (
-    <>
-      <BottomSheet title={t('sales.period.custom')} onClose={onClose}>
-        <SectionCard isList>
-          {BOUNDS.map((bound) => (
-            <ListRow
-              key={bound}
-              icon="calendar-outline"
-              label={t(`sales.period.${bound}`)}
-              title={formatDate(range[bound])}
-              onPress={() => setEditedBound(bound)}
-            />
-          ))}
-        </SectionCard>
-        <Button label={t('sales.period.apply')} onPress={() => onApply(range)} />
-      </BottomSheet>
+    <BottomSheet title={t('sales.period.custom')} onClose={onClose}>
+      <SectionCard isList>
+        {BOUNDS.map((bound) => (
+          <ListRow
+            key={bound}
+            icon="calendar-outline"
+            label={t(`sales.period.${bound}`)}
+            title={formatDate(range[bound])}
+            onPress={() => setEditedBound(bound)}
+          />
+        ))}
+      </SectionCard>
+      <Button label={t('sales.period.apply')} onPress={() => onApply(range)} />
       {editedBound && (
         <DateTimeDialog
           title={t(`sales.period.${editedBound}`)}
@@ -49,6 +47,6 @@ export function DateRangeSheet({ initialRange, onApply, onClose }) {
           onCancel={() => setEditedBound(null)}
         />
       )}
-    </>
+    </BottomSheet>
   );
 }
