@@ -1,6 +1,10 @@
 const submittedForms = new Set();
-// A form that the server returns unsaved is marked as changed from the start.
-const changedForms = new Set(document.querySelectorAll('form[data-warn-unsaved="changed"]'));
+// A form that the server refused holds unsaved input from the start.
+const changedForms = new Set(
+  document.querySelectorAll(
+    '[data-warn-unsaved]:has([aria-invalid="true"], [data-concurrent-edit])',
+  ),
+);
 
 document.addEventListener('click', ({ target }) => {
   const opener = target.closest('[data-open-dialog]');

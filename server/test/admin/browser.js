@@ -32,6 +32,11 @@ export function createBrowser(app, { language = 'en' } = {}) {
       const body = { csrfToken: browser.csrfToken, ...fields };
       return loadPage(await agent.post(url).type('form').send(body), url);
     },
+    /** Submits the edit form of `page` as it was rendered, with `changes` applied. */
+    submitEditForm(page, changes) {
+      const fields = new URLSearchParams(page.$('form[data-warn-unsaved]').serialize());
+      return browser.submit(page.url, { ...Object.fromEntries(fields), ...changes });
+    },
     async upload(url, { content, fileName }, fields) {
       const request = agent.post(url).field({ csrfToken: browser.csrfToken, ...fields });
       return loadPage(await request.attach('file', Buffer.from(content), fileName), url);

@@ -19,8 +19,7 @@ async function openClientForm(clientValues) {
     editAsRep: (changes) => updateRecord(context, users.rep, 'client', client, changes),
     deleteAsRep: () => applyOperation(context, users.rep, buildDeleteOperation('client', client)),
     async submitForm(changes) {
-      const fields = Object.fromEntries(new URLSearchParams(page.$('main form').serialize()));
-      page = await browser.submit(page.url, { ...fields, ...changes });
+      page = await browser.submitEditForm(page, changes);
       return page;
     },
   };

@@ -81,18 +81,18 @@ test('sends no invitation to a user who has a password', async () => {
 
 test('revokes the link when the e-mail is corrected', async () => {
   const { browser, context } = await openBackOffice();
-  const { url } = await browser.submit('/admin/users/invite', INVITEE);
+  const userPage = await browser.submit('/admin/users/invite', INVITEE);
 
-  await browser.submit(url, { ...INVITEE, email: 'bruna.dias@example.com' });
+  await browser.submitEditForm(userPage, { email: 'bruna.dias@example.com' });
 
   assert.equal(findLinkUser(context), null);
 });
 
 test('asks for a new invitation when the e-mail is corrected', async () => {
   const { browser } = await openBackOffice();
-  const { url } = await browser.submit('/admin/users/invite', INVITEE);
+  const userPage = await browser.submit('/admin/users/invite', INVITEE);
 
-  const page = await browser.submit(url, { ...INVITEE, email: 'bruna.dias@example.com' });
+  const page = await browser.submitEditForm(userPage, { email: 'bruna.dias@example.com' });
 
   assert.match(page.getText('.banner'), /resend it to the new address/);
 });

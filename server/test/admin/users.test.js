@@ -8,14 +8,8 @@ import { createUser } from '../../src/services/users.js';
 import { insertClient } from '../support/operations.js';
 import { openBackOffice } from './browser.js';
 
-function submitProfile(browser, { id, name, email, role }, changes) {
-  return browser.submit(`/admin/users/${id}`, {
-    name,
-    email,
-    role,
-    teamName: 'Campinas',
-    ...changes,
-  });
+async function submitProfile(browser, { id }, changes) {
+  return browser.submitEditForm(await browser.open(`/admin/users/${id}`), changes);
 }
 
 for (const [queryString, expectedNames] of [
@@ -82,7 +76,7 @@ test("revokes a phone's session when its user becomes an admin", async () => {
 test("refuses to change the last admin's role", async () => {
   const { browser, users } = await openBackOffice();
 
-  const page = await submitProfile(browser, users.admin, { role: 'rep' });
+  const page = await submitProfile(browser, users.admin, { role: 'rep', teamName: 'Campinas' });
 
   assert.match(page.getFieldError('role'), /at least one active administrator/);
 });

@@ -8,9 +8,10 @@ import {
 } from '@soleira/domain';
 import { Router } from 'express';
 import { ConflictError } from '../../errors.js';
+import { buildEditForm, readEditForm, rebaseEditForm } from '../../pages/editForm.js';
 import { translateFieldErrors } from '../../pages/fieldErrors.js';
 import { setFlash } from '../../pages/flash.js';
-import { readFields, readText } from '../../pages/input.js';
+import { readText } from '../../pages/input.js';
 import { renderPage } from '../../pages/render.js';
 import {
   EDITABLE_CLIENT_FIELDS,
@@ -18,37 +19,13 @@ import {
   pickClientChanges,
 } from '../../services/backOffice/clients.js';
 
-/** The form posts back `initialValues`, which tell the admin's changes from anyone else's. */
-function buildForm(client) {
-  const values = {
+function formatFormValues(client) {
+  return {
     ...pickFields(client, EDITABLE_CLIENT_FIELDS),
     taxId: formatTaxId(client.taxId),
     phone: formatPhone(client.phone),
     postalCode: formatPostalCode(client.postalCode),
   };
-  return { values, initialValues: values, baseVersion: client.version };
-}
-
-function readForm(body) {
-  const readInitialValue = (field) => [field, readText(body, `initial.${field}`)];
-  return {
-    values: readFields(body, EDITABLE_CLIENT_FIELDS),
-    initialValues: Object.fromEntries(EDITABLE_CLIENT_FIELDS.map(readInitialValue)),
-    baseVersion: Number(readText(body, 'baseVersion')),
-  };
-}
-
-/** Moves the admin's changes onto the client's current version, for review before another save. */
-function rebaseForm({ values, initialValues }, client) {
-  const currentForm = buildForm(client);
-  const editedFields = Object.keys(pickClientChanges(initialValues, values));
-  const editedValues = pickFields(values, editedFields);
-  const concurrentChanges = Object.keys(pickClientChanges(initialValues, client)).map((field) => ({
-    field,
-    savedValue: currentForm.values[field],
-    typedValue: editedValues[field],
-  }));
-  return { ...currentForm, values: { ...currentForm.values, ...editedValues }, concurrentChanges };
 }
 
 function renderForm(response, client, form) {
@@ -57,8 +34,7 @@ function renderForm(response, client, form) {
     client,
     sexes: SEXES,
     stateCodes: STATE_CODES,
-    errors: {},
-    concurrentChanges: null,
+    baseVersion: client.version,
     ...form,
   });
 }
@@ -67,19 +43,20 @@ export function createClientFormRouter(context) {
   const router = Router();
 
   router.get('/', ({ clientRecord: client }, response) => {
-    renderForm(response, client, buildForm(client));
+    renderForm(response, client, buildEditForm(formatFormValues(client)));
   });
 
   router.post('/', ({ clientRecord: client, user, body }, response) => {
-    const form = readForm(body);
+    const form = readEditForm(body, EDITABLE_CLIENT_FIELDS);
+    const baseVersion = Number(readText(body, 'baseVersion'));
     const changes = pickClientChanges(form.initialValues, form.values);
     try {
-      editClient(context, user, { clientId: client.id, baseVersion: form.baseVersion, changes });
+      editClient(context, user, { clientId: client.id, baseVersion, changes });
     } catch (error) {
       const nextForm =
         error instanceof ConflictError
-          ? rebaseForm(form, error.serverRecord)
-          : { ...form, errors: translateFieldErrors(response, error) };
+          ? rebaseEditForm(form, formatFormValues(client), pickClientChanges)
+          : { ...form, baseVersion, errors: translateFieldErrors(response, error) };
       return renderForm(response.status(error.status), client, nextForm);
     }
     setFlash(response, response.locals.t('clientForm.saved'));

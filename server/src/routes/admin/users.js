@@ -1,5 +1,11 @@
 import { LANGUAGES, ROLES } from '@soleira/domain';
 import { Router } from 'express';
+import {
+  buildEditForm,
+  overwritesConcurrentEdit,
+  readEditForm,
+  rebaseEditForm,
+} from '../../pages/editForm.js';
 import { translateFieldErrors } from '../../pages/fieldErrors.js';
 import { setFlash } from '../../pages/flash.js';
 import { readFields, readOption } from '../../pages/input.js';
@@ -40,9 +46,8 @@ function renderAccount(database, account, response, form) {
     team: account.teamId && getTeam(database, account.teamId),
     clientCount: countOwnedClients(database, account.id),
     isLastAdmin: isLastAdmin(database, account),
-    values: account,
     newOwner: '',
-    errors: {},
+    ...buildEditForm(readFields(account, PROFILE_FIELDS)),
     ...form,
   });
 }
@@ -89,16 +94,21 @@ export function createUsersRouter(context) {
 
   router.post('/:userId', ({ account, user, body }, response) => {
     const { t } = response.locals;
-    const values = readFields(body, PROFILE_FIELDS);
+    const form = readEditForm(body, PROFILE_FIELDS);
+    const savedValues = readFields(account, PROFILE_FIELDS);
+    if (overwritesConcurrentEdit(form, savedValues)) {
+      const rebasedForm = rebaseEditForm(form, savedValues);
+      return renderAccount(database, account, response.status(409), rebasedForm);
+    }
     try {
-      updateAccount(context, user, { ...values, id: account.id });
-      if (account.status === 'invited' && values.email !== account.email) {
+      updateAccount(context, user, { ...form.values, id: account.id });
+      if (account.status === 'invited' && form.values.email !== account.email) {
         return redirectToAccount(response, account, t('user.invitationRevoked'), 'warning');
       }
       redirectToAccount(response, account, t('user.saved'));
     } catch (error) {
       const errors = translateFieldErrors(response, error);
-      renderAccount(database, account, response.status(error.status), { values, errors });
+      renderAccount(database, account, response.status(error.status), { ...form, errors });
     }
   });
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { checkText, collectErrors, normalizeText } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
-import { ApiError } from '../../errors.js';
 import {
   deleteTeam,
   findTeamById,
@@ -58,9 +57,7 @@ export function renameTeam(context, actor, { id, name }) {
 export function deleteEmptyTeam(context, actor, teamId) {
   runInTransaction(context.database, () => {
     const { name, memberCount } = getTeam(context.database, teamId);
-    if (memberCount > 0) {
-      throw new ApiError('invalid_request', `team ${teamId} has ${memberCount} members`);
-    }
+    assertValid(collectErrors({ memberCount: memberCount > 0 && 'team_has_members' }));
     deleteTeam(context.database, teamId);
     recordAudit(context, actor, 'team_deleted', { name });
   });
