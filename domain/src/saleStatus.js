@@ -10,9 +10,6 @@ const NEXT_STATUSES = {
 
 export const SALE_STATUSES = Object.keys(NEXT_STATUSES);
 
-/** Statuses of a sale that has a signature. Such a sale prevents the deletion of its client. */
-export const SIGNED_STATUSES = ['signed', 'submitted', 'approved', 'rejected'];
-
 /** Statuses that count towards "closed this month". */
 export const CLOSED_STATUSES = ['signed', 'submitted', 'approved'];
 

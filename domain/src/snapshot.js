@@ -4,7 +4,7 @@ import { pickFields } from './records.js';
 
 export const SNAPSHOT_FORMAT_VERSION = 1;
 
-export const SNAPSHOT_HOLDER_FIELDS = [
+const SNAPSHOT_HOLDER_FIELDS = [
   'name',
   'taxId',
   'birthDate',
@@ -91,16 +91,20 @@ export function hasSameContractContent(firstSnapshot, secondSnapshot) {
 }
 
 /**
- * Prices the snapshot's plan, region and people on `catalog`. Returns null if it has no price.
+ * Returns `quotePlan` for the snapshot's plan, region and beneficiaries on `catalog`.
  * Ages are recalculated on `pricingDate`, so that a wrong stored age cannot confirm a wrong total.
  */
-export function repriceSnapshot(snapshot, catalog) {
+export function quoteSnapshot(snapshot, catalog) {
   const { plan, region, pricingDate } = snapshot;
   const beneficiaries = snapshot.beneficiaries.map(({ birthDate }) => ({
     age: calculateAge(birthDate, pricingDate),
   }));
-  const quote = quotePlan({ catalog, planId: plan.id, region: region.code, beneficiaries });
-  return quote?.monthlyTotalCents ?? null;
+  return quotePlan({ catalog, planId: plan.id, region: region.code, beneficiaries });
+}
+
+/** Returns the snapshot's monthly total on `catalog` in cents, or null if it has no price. */
+export function repriceSnapshot(snapshot, catalog) {
+  return quoteSnapshot(snapshot, catalog)?.monthlyTotalCents ?? null;
 }
 
 /**

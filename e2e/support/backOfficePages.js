@@ -1,6 +1,7 @@
 import { formatVerificationCode } from '@soleira/domain';
 
 import { importFlatPrice, signInToBackOffice, submitFormOf } from './backOffice.js';
+import { expect } from './fixtures.js';
 
 const PASTED_GRID = '0 a 18\t210,00\t305,50\n19 a 58\t380,00\t512,90\n59 ou +\t940,00\t1.280,00';
 
@@ -26,7 +27,7 @@ function listPathsByPageName({ database }) {
     catalog: '/catalog',
     'catalog-plan': '/catalog/plans/plan-5',
     'catalog-plan-form': '/catalog/plans/plan-5/edit',
-    'catalog-price-form': '/catalog/plans/plan-5/prices',
+    'catalog-price-form': '/catalog/plans/plan-5/prices?region=campinas',
     'catalog-regions': '/catalog/regions',
     'catalog-region-form': '/catalog/regions/new',
     'catalog-terms': '/catalog/terms',
@@ -41,7 +42,6 @@ function listPathsByPageName({ database }) {
     teams: '/teams',
     'team-form': '/teams/new',
     audit: '/audit',
-    'not-found': '/missing',
   };
 }
 
@@ -58,7 +58,11 @@ async function visitPublicPages(page, server, inspectPage) {
   const [resetUrl] = server.context.mailer.messages.at(-1).text.match(/http\S+/);
   await page.goto(resetUrl);
   await inspectPage('password-form');
-  await page.goto(resetUrl.replace('token=', 'token=x'));
+  await page.locator('[name=password]').fill('new password');
+  await page.locator('[name=confirmation]').fill('new password');
+  await submitFormOf(page, 'password');
+  await inspectPage('password-saved');
+  await page.goto(resetUrl);
   await inspectPage('password-expired');
 }
 
@@ -76,14 +80,31 @@ async function visitCatalogSteps(page, server, inspectPage) {
   await inspectPage('catalog-review');
 }
 
+async function visitUserStates(page, server, inspectPage) {
+  const { database } = server.context;
+  const { id } = database.prepare("SELECT id FROM users WHERE role = 'rep'").get();
+  await page.goto(`${server.url}/admin/users/${id}`);
+  await page.locator('[data-open-dialog=deactivate-dialog]').click();
+  await inspectPage('user-deactivation');
+  await page.keyboard.press('Escape');
+
+  database.prepare("UPDATE users SET role = 'supervisor' WHERE id = ?").run(id);
+  await submitFormOf(page, 'teamName');
+  await inspectPage('user-conflict');
+}
+
 /** Opens every server-rendered page in turn, and calls `inspectPage(name)` on each. */
 export async function visitBackOfficePages(page, server, inspectPage) {
   await page.setViewportSize({ width: 1440, height: 900 });
   await visitPublicPages(page, server, inspectPage);
   await signInToBackOffice(page, server);
   for (const [name, path] of Object.entries(listPathsByPageName(server.context))) {
-    await page.goto(`${server.url}/admin${path}`);
+    const response = await page.goto(`${server.url}/admin${path}`);
+    expect(response.status(), name).toBe(200);
     await inspectPage(name);
   }
+  await page.goto(`${server.url}/admin/missing`);
+  await inspectPage('not-found');
   await visitCatalogSteps(page, server, inspectPage);
+  await visitUserStates(page, server, inspectPage);
 }

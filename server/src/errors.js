@@ -47,3 +47,9 @@ export class ConflictError extends ApiError {
 
 /** A wrong setting or command-line argument, reported to the operator without a stack trace. */
 export class UsageError extends Error {}
+
+/** Returns `record`, or throws `not_found` if it is null. */
+export function requireFound(record, description) {
+  if (!record) throw new ApiError('not_found', `${description} was not found`);
+  return record;
+}

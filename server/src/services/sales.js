@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { canTransition, validateDecision } from '@soleira/domain';
 import { runInTransaction } from '../database/statements.js';
-import { ApiError } from '../errors.js';
+import { ApiError, requireFound } from '../errors.js';
 import { saveRecord } from '../repositories/records.js';
 import { findSaleDocument } from '../repositories/sales.js';
 import { recordAudit } from './audit.js';
@@ -85,7 +85,6 @@ export function decideSale(context, user, { saleId, decision, reason }) {
 
 export function getSaleDocument({ database }, user, saleId) {
   const { signedAt, repName, contentHash } = getVisibleSale(database, user, saleId);
-  const document = findSaleDocument(database, saleId);
-  if (!document) throw new ApiError('not_found', `sale ${saleId} has no signed document`);
+  const document = requireFound(findSaleDocument(database, saleId), `document of sale ${saleId}`);
   return { ...document, signedAt, repName, contentHash };
 }

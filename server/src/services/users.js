@@ -9,14 +9,10 @@ import {
 } from '@soleira/domain';
 import { runInTransaction } from '../database/statements.js';
 import { ApiError } from '../errors.js';
-import { findTeamByName, insertTeam } from '../repositories/teams.js';
 import { findUserByEmail, findUserById, insertUser } from '../repositories/users.js';
 import { recordAudit } from './audit.js';
+import { findOrCreateTeam } from './teams.js';
 import { assertValid } from './validation.js';
-
-export function findOrCreateTeam(database, name) {
-  return findTeamByName(database, name) ?? insertTeam(database, { id: randomUUID(), name });
-}
 
 /** @param {string} [user.id] Absent for a new user. */
 export function assertValidUser(database, { id, name, email, role, teamName }) {
@@ -44,7 +40,7 @@ export function createUser(context, actor, { name, email, role, teamName, passwo
   return runInTransaction(database, () => {
     assertValidUser(database, { name, email, role, teamName });
     const id = randomUUID();
-    const teamId = teamName ? findOrCreateTeam(database, teamName.trim()).id : null;
+    const teamId = findOrCreateTeam(context, actor, teamName)?.id ?? null;
     const createdAt = clock.getNow().toISOString();
     insertUser(database, { id, name: name.trim(), email, role, teamId, passwordHash, createdAt });
     recordAudit(context, actor, 'user_created', { userId: id, name, email, role });

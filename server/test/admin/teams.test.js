@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createTeam } from '../../src/services/backOffice/teams.js';
+import { createTeam } from '../../src/services/teams.js';
 import { openBackOffice } from './browser.js';
 
 test('lists each team with its supervisors and member count', async () => {

@@ -31,10 +31,10 @@ for (const lineEnding of ['', '\n', '\r\n']) {
   });
 }
 
-test('adds a rep to the existing team of that name', async (t) => {
+test('adds a rep to an existing team despite case, accents and spaces', async (t) => {
   const { env, databasePath, users } = createDatabaseFile(t);
 
-  await runCreateUser(env, { extraArguments: ['--role', 'rep', '--team', 'campinas'] });
+  await runCreateUser(env, { extraArguments: ['--role', 'rep', '--team', ' CÂMPINAS'] });
 
   assert.equal((await signInAsCreatedUser(databasePath)).teamId, users.rep.teamId);
 });

@@ -1,12 +1,11 @@
 import express from 'express';
 import multer from 'multer';
 import { verifyCsrfToken } from '../../pages/csrf.js';
-
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
+import { IMPORT_LIMITS } from '../../services/catalog/parsing/limits.js';
 
 const parseMultipart = multer({
   defParamCharset: 'utf8',
-  limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 20 },
+  limits: { fileSize: IMPORT_LIMITS.fileBytes, files: 1, fields: 20 },
 }).single('file');
 
 /** An oversized file sets `request.isFileTooLarge`, so that its form can show the limit. */

@@ -1,7 +1,6 @@
 import { Router } from 'express';
 import { createErrorPageHandler, throwNotFound } from '../../pages/errorPages.js';
 import { createPageMiddleware } from '../../pages/middleware.js';
-import { createAccountRouter, requireAdmin } from './account.js';
 import { createAuditRouter } from './audit.js';
 import { createCatalogRouter } from './catalog/index.js';
 import { createClientsRouter } from './clients.js';
@@ -9,6 +8,7 @@ import { parseAdminForm } from './forms.js';
 import { createOverviewRouter } from './overview.js';
 import { createSaleReviewRouter } from './saleReview.js';
 import { createSalesListRouter } from './salesList.js';
+import { createSessionRouter, requireAdmin } from './session.js';
 import { createSuggestionsRouter } from './suggestions.js';
 import { createTeamsRouter } from './teams.js';
 import { createUsersRouter } from './users.js';
@@ -16,7 +16,7 @@ import { createUsersRouter } from './users.js';
 export function createAdminRouter(context) {
   const router = Router();
   router.use(createPageMiddleware(context));
-  router.use(createAccountRouter(context));
+  router.use(createSessionRouter(context));
   router.use(requireAdmin(context), parseAdminForm);
   router.use(createOverviewRouter(context));
   router.use('/sales', createSalesListRouter(context), createSaleReviewRouter(context));

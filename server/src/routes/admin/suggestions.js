@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { readText } from '../../pages/input.js';
-import { listTeams } from '../../repositories/backOffice/teams.js';
-import { searchByName } from '../../services/backOffice/lookup.js';
+import { listTeams } from '../../repositories/teams.js';
+import { searchByName } from '../../services/backOffice/searchByName.js';
 import { formatUserReference, searchUsers } from '../../services/backOffice/userSearch.js';
 
 const SUGGESTION_COUNT = 10;

@@ -10,14 +10,9 @@ import { setFlash } from '../../pages/flash.js';
 import { readFields } from '../../pages/input.js';
 import { loadPage, sliceRange } from '../../pages/pagination.js';
 import { renderPage } from '../../pages/render.js';
-import { listTeams } from '../../repositories/backOffice/teams.js';
-import { searchByName } from '../../services/backOffice/lookup.js';
-import {
-  createTeam,
-  deleteEmptyTeam,
-  getTeam,
-  renameTeam,
-} from '../../services/backOffice/teams.js';
+import { listTeams } from '../../repositories/teams.js';
+import { searchByName } from '../../services/backOffice/searchByName.js';
+import { createTeam, deleteEmptyTeam, getTeam, renameTeam } from '../../services/teams.js';
 
 const TEAM_FIELDS = ['name'];
 

@@ -5,7 +5,7 @@ import { renderPage } from '../../pages/render.js';
 import { ACCOUNT_STATUSES } from '../../repositories/backOffice/accounts.js';
 import { countOwnedClients } from '../../repositories/backOffice/clients.js';
 import { getAccount } from '../../services/backOffice/accounts.js';
-import { findSimilarTeam } from '../../services/backOffice/teams.js';
+import { findTeamByName } from '../../services/teams.js';
 import { searchUsers } from '../../services/backOffice/userSearch.js';
 
 export function renderUserList(database, { query }, response) {
@@ -16,7 +16,7 @@ export function renderUserList(database, { query }, response) {
     status: readOption(query, 'status', ACCOUNT_STATUSES),
     clients: readOption(query, 'clients', ['owned']),
   };
-  const team = values.team ? findSimilarTeam(database, values.team) : null;
+  const team = values.team ? findTeamByName(database, values.team) : null;
   const teamError = values.team && !team && t('validation.team_not_found');
   const filters = { ...values, teamId: team?.id, ownsClients: values.clients === 'owned' };
   const matches = teamError ? [] : searchUsers(database, filters);

@@ -12,7 +12,6 @@ import { readFields, readOption } from '../../pages/input.js';
 import { renderPage } from '../../pages/render.js';
 import { countOwnedClients } from '../../repositories/backOffice/clients.js';
 import {
-  createAccount,
   deactivateAccount,
   getAccount,
   inviteAccount,
@@ -21,8 +20,9 @@ import {
   updateAccount,
 } from '../../services/backOffice/accounts.js';
 import { reassignAllClients, resolveNewOwner } from '../../services/backOffice/reassignment.js';
-import { getTeam } from '../../services/backOffice/teams.js';
 import { formatUserReference } from '../../services/backOffice/userSearch.js';
+import { getTeam } from '../../services/teams.js';
+import { createUser } from '../../services/users.js';
 import { renderUserList } from './userList.js';
 
 const PROFILE_FIELDS = ['name', 'email', 'role', 'teamName'];
@@ -83,7 +83,7 @@ export function createUsersRouter(context) {
   router.post('/invite', async (request, response) => {
     const values = readFields(request.body, [...PROFILE_FIELDS, 'mailLanguage']);
     try {
-      await sendInvitationMail(request, response, createAccount(context, request.user, values));
+      await sendInvitationMail(request, response, createUser(context, request.user, values));
     } catch (error) {
       const errors = translateFieldErrors(response, error);
       renderInvitationForm(response.status(error.status), values, errors);

@@ -1,5 +1,6 @@
 import { collectErrors, pickChangedFields } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
+import { requireFound } from '../../errors.js';
 import {
   findAccount,
   hasOtherActiveAdmin,
@@ -11,10 +12,9 @@ import { deleteUserPasswordTokens } from '../../repositories/passwordTokens.js';
 import { deleteUserSessions } from '../../repositories/sessions.js';
 import { recordAudit } from '../audit.js';
 import { sendInvitation } from '../passwordReset.js';
-import { assertValidUser, createUser } from '../users.js';
+import { findOrCreateTeam } from '../teams.js';
+import { assertValidUser } from '../users.js';
 import { assertValid } from '../validation.js';
-import { requireFound } from './lookup.js';
-import { createTeam, findSimilarTeam } from './teams.js';
 
 export function getAccount(database, userId) {
   return requireFound(findAccount(database, userId), `user ${userId}`);
@@ -23,21 +23,6 @@ export function getAccount(database, userId) {
 /** An admin who has not accepted the invitation cannot sign in, and so does not count. */
 export function isLastAdmin(database, { id, role, status }) {
   return role === 'admin' && status === 'active' && !hasOtherActiveAdmin(database, id);
-}
-
-/** Returns the team that `name` stands for, creating it if new. Returns null for an empty name. */
-function resolveTeam(context, actor, name) {
-  if (!name) return null;
-  return findSimilarTeam(context.database, name) ?? createTeam(context, actor, { name });
-}
-
-/** Creates a user with no password. `inviteAccount` mails the link that sets one. */
-export function createAccount(context, actor, values) {
-  return runInTransaction(context.database, () => {
-    assertValidUser(context.database, values);
-    const team = resolveTeam(context, actor, values.teamName);
-    return createUser(context, actor, { ...values, teamName: team?.name });
-  });
 }
 
 export async function inviteAccount(context, actor, { account, language }) {
@@ -59,7 +44,7 @@ export function updateAccount(context, actor, { id, name, email, role, teamName 
     const account = getAccount(database, id);
     assertValidUser(database, { id, name, email, role, teamName });
     assertValid(collectErrors({ role: checkRoleChange(database, account, role) }));
-    const team = resolveTeam(context, actor, teamName);
+    const team = findOrCreateTeam(context, actor, teamName);
     const changedValues = pickChangedFields(account, { name, email, role, teamName: team?.name });
     const changes = Object.entries(changedValues).map(([field, to]) => ({
       field,

@@ -1,9 +1,9 @@
 import { CLIENT_FIELDS, normalizeClient, pickChangedFields, pickFields } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
+import { requireFound } from '../../errors.js';
 import { findRecord } from '../../repositories/records.js';
 import { recordAudit } from '../audit.js';
 import { updateClient } from '../clients.js';
-import { requireFound } from './lookup.js';
 
 /** The geotag is captured at the client's door, so only the app sets it. */
 export const EDITABLE_CLIENT_FIELDS = CLIENT_FIELDS.filter(

@@ -1,6 +1,7 @@
-import { buildContentHashInput, listBeneficiaries } from '@soleira/domain';
+import { buildContentHashInput, listBeneficiaries, repriceSnapshot } from '@soleira/domain';
 import { renderContractHtml, renderProposalHtml } from '@soleira/domain/documents';
 import { toOfficeDate } from '../../calendar.js';
+import { requireFound } from '../../errors.js';
 import { findAccount } from '../../repositories/backOffice/accounts.js';
 import { listDependents } from '../../repositories/backOffice/clients.js';
 import { listSaleHistory } from '../../repositories/backOffice/historyEntries.js';
@@ -8,14 +9,11 @@ import { listSaleIdsByHashPrefix } from '../../repositories/backOffice/sales.js'
 import { findCatalog, getCurrentCatalog } from '../../repositories/catalogVersions.js';
 import { findRecord } from '../../repositories/records.js';
 import { findSaleDocument } from '../../repositories/sales.js';
-import { quoteSnapshot } from '../sync/reviewFlags.js';
 import { hashSha256 } from '../tokens.js';
-import { requireFound } from './lookup.js';
 
 /** Returns the totals to show beside the signed one. A total is null if the plan has no price. */
 function calculateReferenceTotals(database, snapshot) {
-  const calculateTotal = (catalog) =>
-    (catalog && quoteSnapshot(snapshot, catalog)?.monthlyTotalCents) ?? null;
+  const calculateTotal = (catalog) => catalog && repriceSnapshot(snapshot, catalog);
   return {
     expectedCents: calculateTotal(findCatalog(database, snapshot.catalogVersion)),
     currentCents: calculateTotal(getCurrentCatalog(database)),

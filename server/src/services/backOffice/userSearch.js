@@ -1,7 +1,7 @@
 import { normalizeText } from '@soleira/domain';
 import { listAccountNames } from '../../repositories/backOffice/accounts.js';
 import { findUserByEmail } from '../../repositories/users.js';
-import { searchByName } from './lookup.js';
+import { searchByName } from './searchByName.js';
 
 export function searchUsers(database, { query, ...filters }) {
   return searchByName(listAccountNames(database, filters), query);

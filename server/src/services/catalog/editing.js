@@ -1,5 +1,5 @@
 // Edits from the back-office forms. `values` are the texts as typed.
-import { ApiError } from '../../errors.js';
+import { requireFound } from '../../errors.js';
 import { assertNoIssues, CatalogError } from './CatalogError.js';
 import { describeDifference } from './differences.js';
 import { assertNoOverwrite, isKeyInUse, runWithDraft, saveUpdates } from './draft.js';
@@ -20,8 +20,7 @@ import { parseFormFields } from './parsing/planFields.js';
 import { parsePriceTable } from './parsing/priceTable.js';
 
 export function getDraftEntry(draft, key) {
-  if (!draft.entries.has(key)) throw new ApiError('not_found', `draft has no entry ${key}`);
-  return draft.entries.get(key);
+  return requireFound(draft.entries.get(key), `draft entry ${key}`);
 }
 
 /** Saves one update unless the entry changed after the form was rendered with `revision`. */

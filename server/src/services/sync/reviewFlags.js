@@ -1,19 +1,6 @@
-import { calculateAge, quotePlan, REVIEW_FLAGS } from '@soleira/domain';
+import { quoteSnapshot, REVIEW_FLAGS } from '@soleira/domain';
 import { findCatalog, getCurrentCatalogVersion } from '../../repositories/catalogVersions.js';
 import { hasDuplicateTaxId } from '../../repositories/clients.js';
-
-/** Ages are recalculated from the birth dates, because the snapshot's own ages are unverified. */
-export function quoteSnapshot(snapshot, catalog) {
-  const beneficiaries = snapshot.beneficiaries.map(({ birthDate }) => ({
-    age: calculateAge(birthDate, snapshot.pricingDate),
-  }));
-  return quotePlan({
-    catalog,
-    planId: snapshot.plan.id,
-    region: snapshot.region.code,
-    beneficiaries,
-  });
-}
 
 function matchesQuote(quote, totalCents, snapshot) {
   return (

@@ -1,5 +1,5 @@
 import { setFlash } from '../../../pages/flash.js';
-import { loadPage } from '../../../pages/pagination.js';
+import { loadPage, sliceRange } from '../../../pages/pagination.js';
 import { renderPage } from '../../../pages/render.js';
 import { findPublication } from '../../../repositories/catalogVersions.js';
 import { CatalogError } from '../../../services/catalog/CatalogError.js';
@@ -49,7 +49,7 @@ export function sortByName(items) {
 }
 
 export function paginateItems(query, items) {
-  return loadPage(query, ({ limit, offset }) => items.slice(offset, offset + limit));
+  return loadPage(query, (range) => sliceRange(items, range));
 }
 
 export function renderCatalogPage(response, view, data) {

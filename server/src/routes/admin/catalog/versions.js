@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { ApiError } from '../../../errors.js';
+import { requireFound } from '../../../errors.js';
 import { loadPage } from '../../../pages/pagination.js';
 import {
   findCatalog,
@@ -24,8 +24,7 @@ export function createVersionRouter(context) {
 
   function getPublication({ params }) {
     const publication = findPublication(database, Number(params.catalogVersion));
-    if (publication) return publication;
-    throw new ApiError('not_found', `catalogVersion ${params.catalogVersion} was not found`);
+    return requireFound(publication, `catalogVersion ${params.catalogVersion}`);
   }
 
   function renderVersion(request, response, failure) {

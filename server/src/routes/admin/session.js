@@ -56,7 +56,7 @@ export function requireAdmin(context) {
   };
 }
 
-export function createAccountRouter(context) {
+export function createSessionRouter(context) {
   const router = Router();
 
   async function startSession(request, response) {

@@ -1,11 +1,4 @@
 import { normalizeText } from '@soleira/domain';
-import { ApiError } from '../../errors.js';
-
-/** Returns `record`, or throws `not_found` if it is null. */
-export function requireFound(record, description) {
-  if (!record) throw new ApiError('not_found', `${description} was not found`);
-  return record;
-}
 
 /**
  * Returns, in name order, the users or teams whose name and e-mail have every word of `query`.

@@ -1,24 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { checkText, collectErrors, normalizeText } from '@soleira/domain';
-import { runInTransaction } from '../../database/statements.js';
+import { checkText, collectErrors, isBlank, normalizeText } from '@soleira/domain';
+import { runInTransaction } from '../database/statements.js';
+import { requireFound } from '../errors.js';
 import {
   deleteTeam,
   findTeamById,
+  insertTeam,
   listTeams,
   updateTeamName,
-} from '../../repositories/backOffice/teams.js';
-import { insertTeam } from '../../repositories/teams.js';
-import { listTeamMembers } from '../../repositories/users.js';
-import { recordAudit } from '../audit.js';
-import { assertValid } from '../validation.js';
-import { requireFound } from './lookup.js';
+} from '../repositories/teams.js';
+import { listTeamMembers } from '../repositories/users.js';
+import { recordAudit } from './audit.js';
+import { assertValid } from './validation.js';
 
 /** Ignores case and accents, so that "sao paulo" does not become a second "São Paulo". */
-export function findSimilarTeam(database, name) {
-  const teams = listTeams(database).filter(
-    (team) => normalizeText(team.name) === normalizeText(name),
-  );
-  return teams.find((team) => team.name === name) ?? teams[0] ?? null;
+export function findTeamByName(database, name) {
+  const normalizedName = normalizeText(name);
+  return listTeams(database).find((team) => normalizeText(team.name) === normalizedName) ?? null;
 }
 
 export function getTeam(database, teamId) {
@@ -29,8 +27,8 @@ export function getTeam(database, teamId) {
 }
 
 function assertValidTeam(database, { id, name }) {
-  const similarTeam = findSimilarTeam(database, name);
-  const isTaken = similarTeam !== null && similarTeam.id !== id;
+  const existingTeam = findTeamByName(database, name);
+  const isTaken = existingTeam !== null && existingTeam.id !== id;
   assertValid(collectErrors({ name: checkText(name) ?? (isTaken && 'team_name_taken') }));
 }
 
@@ -41,6 +39,14 @@ export function createTeam(context, actor, { name }) {
     recordAudit(context, actor, 'team_created', { name });
     return insertTeam(context.database, team);
   });
+}
+
+/** Returns null for an empty `name`. */
+export function findOrCreateTeam(context, actor, name) {
+  if (isBlank(name)) return null;
+  return (
+    findTeamByName(context.database, name) ?? createTeam(context, actor, { name: name.trim() })
+  );
 }
 
 export function renameTeam(context, actor, { id, name }) {
