@@ -41,9 +41,11 @@ export async function upsertRecords({ database }, entity, records, updateConditi
   const assignments = columns
     .filter((column) => column !== 'id')
     .map((column) => `${column} = excluded.${column}`);
+  // Without the materialized JSONB, SQLite would process a row's JSON text for each column.
   await database.runStatement(
-    `INSERT INTO ${ENTITIES[entity].table} AS stored (${columns})
-     SELECT ${columns.map((_column, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+    `WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${ENTITIES[entity].table} AS stored (${columns})
+     SELECT ${columns.map((_column, index) => `value ->> ${index}`)} FROM source WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${updateCondition}`,
     [JSON.stringify(records.map((record) => encodeRecord(entity, record)))],
   );

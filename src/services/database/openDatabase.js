@@ -2,6 +2,10 @@ import { AppError } from '../errors';
 import { MIGRATIONS } from './migrations';
 import { createSerializedDatabase } from './serializedDatabase';
 
+// Both allow 16 MB. With the defaults, a search decrypts its index again each time, and nearly every
+// pulled page triggers a checkpoint.
+const TUNING_SQL = 'PRAGMA cache_size = -16000; PRAGMA wal_autocheckpoint = 4000';
+
 async function applyMigrations(transaction, migrations) {
   const { user_version: schemaVersion } = await transaction.selectOne('PRAGMA user_version');
   if (schemaVersion > migrations.length) {
@@ -15,8 +19,10 @@ async function applyMigrations(transaction, migrations) {
 }
 
 export async function openDatabase({ sqlite, name, key, migrations = MIGRATIONS }) {
-  const database = createSerializedDatabase(await sqlite.openDatabase(name, key));
+  const connection = await sqlite.openDatabase(name, key);
+  const database = createSerializedDatabase(connection);
   try {
+    await connection.execAsync(TUNING_SQL);
     await database.runTransaction((transaction) => applyMigrations(transaction, migrations));
     return database;
   } catch (error) {
