@@ -41,14 +41,13 @@ export function transferChanges(database, transfer) {
 }
 
 /** SQLite sorts only `limit` rows, and leaves an owner's index range at its first row past them. */
-export function listSequences(database, { ownerIds, afterSequence, limit }) {
+export function listChanges(database, { ownerIds, afterSequence, limit }) {
+  // Without the unary plus, SQLite compiles the statement again whenever `limit` is bound.
   return getStatement(
     database,
-    `SELECT sequence FROM ${FEED_BY_OWNER}
-     WHERE ownerId IN ${OWNER_IDS} AND sequence > :afterSequence ORDER BY sequence LIMIT :limit`,
-  )
-    .pluck()
-    .all({ ownerIds: JSON.stringify(ownerIds), afterSequence, limit });
+    `SELECT sequence, entity FROM ${FEED_BY_OWNER}
+     WHERE ownerId IN ${OWNER_IDS} AND sequence > :afterSequence ORDER BY sequence LIMIT +:limit`,
+  ).all({ ownerIds: JSON.stringify(ownerIds), afterSequence, limit });
 }
 
 /** Returns a page's records of one entity as JSON text, built in SQLite to avoid row objects. */

@@ -7,6 +7,7 @@ import { describeRefusal, startApi, startApiWithClient } from '../support/apiCli
 import {
   buildDeleteOperation,
   insertClient,
+  reassignClient,
   insertRecord,
   updateRecord,
 } from '../support/operations.js';
@@ -118,6 +119,7 @@ test("answers scope_changed after a rep left the supervisor's team", async (t) =
 test("reads only the caller's range of the feed", async (t) => {
   const { context, users } = await startApiWithClient(t);
   const { database } = context;
+  reassignClient(context, users.supervisor, insertClient(context, users.rep), users.teammate);
   database.exec('ANALYZE');
   const prepareSpy = t.mock.method(database, 'prepare');
 
@@ -129,6 +131,7 @@ test("reads only the caller's range of the feed", async (t) => {
     .filter((sql) => sql.includes('change_feed'))
     .flatMap((sql) => database.prepare(`EXPLAIN QUERY PLAN ${sql}`).all(parameters))
     .filter((step) => /^(SCAN|SEARCH) feed/.test(step.detail));
-  assert.equal(feedSteps.length, 7);
+  // One statement each for the page bounds, the records and the removals.
+  assert.equal(feedSteps.length, 3);
   for (const { detail } of feedSteps) assert.match(detail, /\(ownerId=\? AND sequence>\?/);
 });

@@ -1,8 +1,8 @@
 import { ENTITIES, ENTITY_NAMES } from '@soleira/domain';
 import { ApiError } from '../../errors.js';
 import {
+  listChanges,
   listRemovedClientIds,
-  listSequences,
   selectPageJson,
 } from '../../repositories/changeFeed.js';
 import { addScopeHistory } from '../../repositories/scopeHistory.js';
@@ -31,22 +31,25 @@ export function getChangesJson(context, user, cursor) {
   if (!cursor && user.role === 'supervisor') addScopeHistory(database, user.id, ownerIds);
   recordSyncTime(context, user);
 
-  const sequences = listSequences(database, { ownerIds, afterSequence, limit: PAGE_SIZE + 1 });
-  const isEmpty = sequences.length === 0;
-  const lastSequence = sequences.slice(0, PAGE_SIZE).at(-1) ?? afterSequence;
+  const changes = listChanges(database, { ownerIds, afterSequence, limit: PAGE_SIZE + 1 });
+  const lastSequence = changes.slice(0, PAGE_SIZE).at(-1)?.sequence ?? afterSequence;
   const page = { ownerIds, afterSequence, lastSequence };
+  const changedEntities = new Set(changes.map((change) => change.entity));
   const selectRecordsJson = (entity) =>
-    isEmpty
-      ? '[]'
-      : selectPageJson(database, page, { entity, fields: listVisibleFields(user, entity) });
+    changedEntities.has(entity)
+      ? selectPageJson(database, page, { entity, fields: listVisibleFields(user, entity) })
+      : '[]';
+  const removedClientIds = changedEntities.has('removal')
+    ? listRemovedClientIds(database, page)
+    : [];
 
   const properties = [
     `"cursor":"${lastSequence}.${scopeHash}"`,
-    `"hasMore":${sequences.length > PAGE_SIZE}`,
+    `"hasMore":${changes.length > PAGE_SIZE}`,
     ...ENTITY_NAMES.map(
       (entity) => `"${ENTITIES[entity].collection}":${selectRecordsJson(entity)}`,
     ),
-    `"removedClientIds":${JSON.stringify(isEmpty ? [] : listRemovedClientIds(database, page))}`,
+    `"removedClientIds":${JSON.stringify(removedClientIds)}`,
   ];
   return `{${properties.join(',')}}`;
 }
