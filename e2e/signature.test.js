@@ -43,3 +43,9 @@ test('the drawn signature is embedded in the contract', async ({ page }) => {
   const signatureImage = (await popupPromise).getByRole('img', { name: /signature/i });
   await expect(signatureImage).toHaveJSProperty('naturalWidth', 900);
 });
+
+test('the Sign button stays visible in a split-screen window', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 380 });
+
+  await expect(page.getByRole('button', { name: 'Sign contract' })).toBeInViewport({ ratio: 1 });
+});

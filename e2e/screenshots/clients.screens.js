@@ -1,6 +1,6 @@
 import { DEV_ACCOUNTS } from '../../dev/server/accounts.mjs';
 import { buildSeedFamily } from '../../dev/server/seed/families.mjs';
-import { updateClient } from '../../server/src/services/clients.js';
+import { pressButton, pressControl, triggerSync } from '../support/controls.js';
 import {
   addDependent,
   fillClientForm,
@@ -12,18 +12,14 @@ import {
   saveForm,
 } from '../support/flows/clients.js';
 import { comparePlans, enterAges } from '../support/flows/simulation.js';
+import { editClient, findUser, insertLargeFamily, LONG_NAME } from '../support/serverRecords.js';
 import { restartApp, signIn } from '../support/signIn.js';
 import { test } from './fixtures.js';
 
-const LONG_NAME = 'Maria Aparecida da Conceição Albuquerque Cavalcanti Siqueira';
 const AUTOSAVE_TIMEOUT_MS = 1500;
 
 const { client: clientWithSale } = buildSeedFamily(0);
 const { client: clientWithOverdueFollowUp } = buildSeedFamily(5);
-
-function pressControl(page, role, name) {
-  return page.getByRole(role, { name, exact: true }).click();
-}
 
 function getField(page, name) {
   return page.getByRole('textbox', { name });
@@ -47,7 +43,7 @@ test('clients: first registration', async ({ page, openApp, captureScreen, t }) 
   await getField(page, t('common.fields.taxId')).fill('52998224725');
   await captureScreen('client-form-restored');
   await page.context().setOffline(true);
-  await pressControl(page, 'button', t('clients.geotag.capture'));
+  await pressButton(page, t('clients.geotag.capture'));
   await captureScreen('client-form-address');
 
   await saveForm(page);
@@ -55,7 +51,7 @@ test('clients: first registration', async ({ page, openApp, captureScreen, t }) 
   await addDependent(page);
   await pressControl(page, 'radio', t('clients.detail.history'));
   await captureScreen('client-history-empty');
-  await pressControl(page, 'button', t('common.actions.back'));
+  await pressButton(page, t('common.actions.back'));
   await captureScreen('clients-offline');
 });
 
@@ -75,7 +71,7 @@ test('clients: list and duplicate', async ({ page, openApp, captureScreen, t }) 
   await page.getByRole('button', { name: t('common.fields.name') }).click();
   await getField(page, t('common.fields.street')).click();
   await captureScreen('client-form-missing-fields');
-  await pressControl(page, 'button', t('common.actions.back'));
+  await pressButton(page, t('common.actions.back'));
   await captureScreen('client-form-discard');
 });
 
@@ -93,13 +89,13 @@ test('clients: detail and dependents', async ({ page, openApp, captureScreen, t 
   await captureScreen('client-map');
   await pressControl(page, 'radio', t('clients.detail.overview'));
 
-  await pressControl(page, 'button', t('clients.detail.message'));
+  await pressButton(page, t('clients.detail.message'));
   await captureScreen('client-message');
-  await pressControl(page, 'button', t('common.actions.close'));
-  await pressControl(page, 'button', t('common.actions.more'));
-  await pressControl(page, 'button', t('clients.deletion.action'));
+  await pressButton(page, t('common.actions.close'));
+  await pressButton(page, t('common.actions.more'));
+  await pressButton(page, t('clients.deletion.action'));
   await captureScreen('client-deletion-refused');
-  await pressControl(page, 'button', t('common.actions.close'));
+  await pressButton(page, t('common.actions.close'));
 
   await page.getByRole('button', { name: t('common.relationship.child') }).click();
   await captureScreen('dependent-form');
@@ -108,13 +104,36 @@ test('clients: detail and dependents', async ({ page, openApp, captureScreen, t 
   await captureScreen('dependent-form-invalid');
 });
 
+test('clients: limits and removal', async ({ page, server, openApp, captureScreen, t }) => {
+  insertLargeFamily(server);
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.rep);
+  await openClient(page, LONG_NAME);
+  await captureScreen('client-dependent-limit');
+  await pressButton(page, t('common.actions.more'));
+  await pressButton(page, t('clients.deletion.action'));
+  await captureScreen('client-deletion');
+  await pressButton(page, t('common.actions.cancel'));
+
+  await page.getByRole('button', { name: 'Hermenegildo' }).click();
+  await pressButton(page, t('clients.dependent.remove'));
+  await captureScreen('dependent-removal');
+  await pressButton(page, t('common.actions.cancel'));
+  await pressButton(page, t('common.actions.back'));
+
+  editClient(server, LONG_NAME, { ownerId: findUser(server, 'teammate').id });
+  await triggerSync(page);
+  await page.getByText(t('common.notFound')).waitFor();
+  await captureScreen('client-not-found');
+});
+
 test('clients: log contact', async ({ page, openApp, captureScreen, t }) => {
   await openApp();
   await signIn(page, DEV_ACCOUNTS.rep);
   await openClient(page, clientWithOverdueFollowUp.name);
   await captureScreen('client-follow-up-overdue');
 
-  await pressControl(page, 'button', t('history.logContact'));
+  await pressButton(page, t('history.logContact'));
   await captureScreen('log-contact-empty');
   await pressControl(page, 'radio', t('common.contactOutcome.call_back'));
   await getField(page, t('history.note')).fill('Quer comparar com o plano atual.');
@@ -133,27 +152,18 @@ test('clients: supervisor', async ({ page, openApp, server, captureScreen, t }) 
   await captureScreen('clients-supervisor');
 
   await openClient(page, clientWithSale.name);
-  await pressControl(page, 'button', t('common.actions.more'));
-  await pressControl(page, 'button', t('clients.reassignment.action'));
+  await pressButton(page, t('common.actions.more'));
+  await pressButton(page, t('clients.reassignment.action'));
   await captureScreen('client-reassignment');
-  await pressControl(page, 'button', t('common.actions.close'));
+  await pressButton(page, t('common.actions.close'));
 
-  await pressControl(page, 'button', t('common.actions.edit'));
+  await pressButton(page, t('common.actions.edit'));
   await getField(page, t('common.fields.phone')).fill('19988881111');
   await page.context().setOffline(true);
-  const { database } = server.context;
-  const admin = database.prepare("SELECT * FROM users WHERE role = 'admin'").get();
-  const { id, version } = database
-    .prepare('SELECT * FROM clients WHERE taxId = ?')
-    .get(clientWithSale.taxId);
-  updateClient(server.context, admin, {
-    clientId: id,
-    baseVersion: version,
-    changes: { phone: '19977772222' },
-  });
+  editClient(server, clientWithSale.name, { phone: '19977772222' });
   // The catalogue request follows the pull.
   await Promise.all([page.waitForResponse(/\/catalog/), page.context().setOffline(false)]);
-  await pressControl(page, 'button', t('common.actions.save'));
+  await pressButton(page, t('common.actions.save'));
   await page.getByText(t('clients.concurrentEdit.title')).waitFor();
   await captureScreen('client-form-concurrent-edit');
 });
@@ -164,7 +174,7 @@ test('clients: quote registration', async ({ page, openApp, captureScreen, t }) 
   await pressControl(page, 'tab', t('common.tabs.simulate'));
   await enterAges(page, [38, 7, 3]);
   await comparePlans(page, 'Vida Plena');
-  await pressControl(page, 'button', t('simulation.quote.register'));
+  await pressButton(page, t('simulation.quote.register'));
   await fillClientForm(page);
   await captureScreen('client-form-quote');
 

@@ -1,10 +1,5 @@
 import { DEV_ACCOUNTS } from '../../dev/server/accounts.mjs';
-import { buildSeedCatalog } from '../../dev/server/seed/catalog.mjs';
-import { addCalendarDays, getBirthday, toCalendarDate } from '../../domain/src/index.js';
-import { buildDependent, buildTaxId } from '../../domain/test/builders.js';
-import { findUserByEmail } from '../../server/src/repositories/users.js';
-import { publishCatalog } from '../../server/src/services/catalog/publish.js';
-import { insertClient, insertRecord } from '../../server/test/support/operations.js';
+import { pressButton, triggerSync } from '../support/controls.js';
 import { openClient } from '../support/flows/clients.js';
 import {
   comparePlans,
@@ -14,59 +9,26 @@ import {
   startSimulation,
   togglePlans,
 } from '../support/flows/simulation.js';
+import {
+  insertLargeFamily,
+  LONG_NAME,
+  publishScaledPrices,
+  republishCatalog,
+} from '../support/serverRecords.js';
 import { signIn } from '../support/signIn.js';
 import { test } from './fixtures.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const LONG_NAME = 'Maximiliana Aparecida de Albuquerque Vasconcelos Cavalcanti';
 const COMPARED_PLANS = ['Vida Leve', 'Vida Plena', 'Brasil Total'];
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** A reconnection starts a sync, whichever screen is open. */
-async function triggerSync(page) {
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
-}
 
 /** Withdraws Vida Leve and removes the first age band of Vida Plena. */
 function publishReducedCatalog(server) {
-  const { regions, plans, priceBands } = buildSeedCatalog();
-  const reducedPlanId = plans.find(({ name }) => name === 'Vida Plena').id;
-  publishCatalog(server.context, null, {
-    regions,
-    plans: plans.map((plan) => ({ ...plan, active: plan.name !== 'Vida Leve' })),
-    priceBands: priceBands.filter((band) => band.planId !== reducedPlanId || band.minAge > 0),
-  });
-}
-
-function publishScaledPrices(server, factor) {
-  const catalog = buildSeedCatalog();
-  const priceBands = catalog.priceBands.map((band) => ({
-    ...band,
-    monthlyCents: Math.round(band.monthlyCents * factor),
-  }));
-  publishCatalog(server.context, null, { ...catalog, priceBands });
-}
-
-/** Inserts eleven people. The dependent aged 18 turns 19 in 40 days, which is another band. */
-function insertLargeFamily({ context }) {
-  const user = findUserByEmail(context.database, DEV_ACCOUNTS.rep.email);
-  const { id: clientId } = insertClient(context, user, { name: LONG_NAME });
-  const nextBirthday = addCalendarDays(toCalendarDate(new Date()), 40);
-  const names = 'Hermenegildo Conceição Guilherme Ana Bento Clara Davi Valentina Lia Theo'.split(
-    ' ',
-  );
-  [81, 76, 18, 16, 14, 12, 9, 6, 3, 0].forEach((age, index) => {
-    const dependent = buildDependent({
-      clientId,
-      name: `${names[index]} Cavalcanti`,
-      birthDate: getBirthday(nextBirthday, -age - 1),
-      taxId: buildTaxId(index),
-    });
-    insertRecord(context, user, 'dependent', dependent);
+  republishCatalog(server, ({ plans, priceBands }) => {
+    const reducedPlanId = plans.find(({ name }) => name === 'Vida Plena').id;
+    return {
+      plans: plans.map((plan) => ({ ...plan, active: plan.name !== 'Vida Leve' })),
+      priceBands: priceBands.filter((band) => band.planId !== reducedPlanId || band.minAge > 0),
+    };
   });
 }
 
@@ -197,13 +159,22 @@ test('catalogue change during a comparison', async ({
   await triggerSync(page);
   await page.getByText(t('simulation.comparison.choosePlan')).waitFor();
   await captureScreen('comparison-catalog-changed');
+
+  republishCatalog(server, ({ plans }) => ({
+    plans: plans.map((plan) => ({ ...plan, active: plan.name === 'Sorriso' })),
+  }));
+  await triggerSync(page);
+  await page.getByText(t('simulation.comparison.unavailable.title')).waitFor();
+  await captureScreen('comparison-unavailable');
 });
 
-test('old catalogue', async ({ page, openApp, captureScreen, t }) => {
+test('no clients and an old catalogue', async ({ page, openApp, captureScreen, t }) => {
   await openApp();
   await signIn(page, DEV_ACCOUNTS.newRep);
   await page.getByRole('tab', { name: t('common.tabs.simulate') }).click();
-  await page.getByText(t('simulation.quote.noAges.title')).waitFor();
+  await pressButton(page, t('simulation.clientPicker.open'));
+  await captureScreen('client-picker-empty');
+  await pressButton(page, t('common.actions.back'));
 
   // A sync every six days keeps the session open while the catalogue is unreachable.
   await page.route('**/catalog*', (route) => route.abort());

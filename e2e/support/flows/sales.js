@@ -1,16 +1,14 @@
-const SIGNATURE_POINT_COUNT = 48;
+import { pressButton } from '../controls.js';
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
+const SIGNATURE_POINT_COUNT = 48;
 
 /** Turns the draft on the Proposal screen into a proposal. */
 export function generateProposal(page) {
-  return clickButton(page, /^(Generate proposal PDF|Gerar PDF da proposta)$/);
+  return pressButton(page, /^(Generate proposal PDF|Gerar PDF da proposta)$/);
 }
 
 export function openTerms(page) {
-  return clickButton(page, /^(Capture signature|Colher assinatura)$/);
+  return pressButton(page, /^(Capture signature|Colher assinatura)$/);
 }
 
 export function getSignatureArea(page) {
@@ -18,7 +16,7 @@ export function getSignatureArea(page) {
 }
 
 export async function acceptTerms(page) {
-  await clickButton(page, /^(Agree and sign|Concordar e assinar)$/);
+  await pressButton(page, /^(Agree and sign|Concordar e assinar)$/);
   await getSignatureArea(page).waitFor();
 }
 
@@ -39,7 +37,7 @@ export async function drawSignature(page) {
 }
 
 export async function confirmSignature(page) {
-  await clickButton(page, /^(Sign contract|Assinar contrato)$/);
+  await pressButton(page, /^(Sign contract|Assinar contrato)$/);
   await page.getByRole('heading', { name: /^(Contract signed|Contrato assinado)$/ }).waitFor();
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getFirstName } from '@soleira/domain';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@components/atoms/Button';
@@ -9,6 +9,7 @@ import { IconButton } from '@components/atoms/IconButton';
 import { Text } from '@components/atoms/Text';
 import { useDateFormatters } from '@hooks/useDateFormatters';
 import { useLandscape } from '@hooks/useLandscape';
+import { useStyles } from '@hooks/useStyles';
 import { useTranslation } from '@hooks/useTranslation';
 import { spacing } from '@themes/metrics';
 
@@ -22,6 +23,7 @@ const MAX_TEXT_SCALE = 1.2;
 const MIN_CANVAS_ASPECT_RATIO = 3 / 2;
 
 export function SignaturePad({ sale, snapshot, onInkChange }) {
+  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const navigation = useNavigation();
@@ -83,6 +85,7 @@ export function SignaturePad({ sale, snapshot, onInkChange }) {
           label={t('sales.signature.clear')}
           disabled={isSaving}
           onPress={clearInk}
+          style={styles.clearButton}
         />
         {!isPortraitWindow && message}
         <Button
@@ -96,11 +99,12 @@ export function SignaturePad({ sale, snapshot, onInkChange }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = ({ colors }) => ({
   pad: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.md },
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   canvas: { flex: 1, marginVertical: 'auto' },
+  clearButton: { backgroundColor: colors.surface },
   portraitMessage: { minHeight: 40, textAlign: 'center' },
 });
