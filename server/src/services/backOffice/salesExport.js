@@ -12,7 +12,8 @@ import { stringify } from 'csv-stringify/sync';
 import { toOfficeDate } from '../../calendar.js';
 import { listSignedSales } from '../../repositories/backOffice/sales.js';
 
-const BATCH_SIZE = 50;
+// Sync requests wait while a batch is formatted.
+const BATCH_SIZE = 20;
 
 // Excel with Brazilian regional settings splits on semicolons, and needs a BOM to detect UTF-8.
 const CSV_OPTIONS = {
