@@ -30,7 +30,7 @@ const TEXT_NORMALIZERS = {
   notes: (text) => text.trim(),
 };
 
-function collapseWhitespace(text) {
+export function collapseWhitespace(text) {
   return text.replace(/\s+/g, ' ').trim();
 }
 

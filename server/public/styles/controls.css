@@ -247,7 +247,7 @@ textarea {
     margin-top: 24px;
   }
 
-  @media (width >= 1200px) {
+  @media (width >= 1000px) {
     flex-wrap: nowrap;
   }
 }

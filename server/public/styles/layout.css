@@ -1,8 +1,9 @@
 .shell {
+  --sidebar-width: 240px;
   display: grid;
-  grid-template-columns: 240px minmax(0, 1fr);
+  grid-template-columns: var(--sidebar-width) minmax(0, 1fr);
   min-height: 100vh;
-  background: linear-gradient(var(--app-bar) 0 0) 0 0 / 240px 100% no-repeat;
+  background: linear-gradient(var(--app-bar) 0 0) 0 0 / var(--sidebar-width) 100% no-repeat;
 }
 
 .preferences {
@@ -149,6 +150,17 @@
 
   .empty-state {
     padding: 8px 0;
+  }
+}
+
+/* A navigation rail replaces the sidebar, so that the tables still fit. */
+@media (800px <= width < 1240px) {
+  .shell {
+    --sidebar-width: 96px;
+  }
+
+  .content {
+    padding-inline: 20px;
   }
 }
 

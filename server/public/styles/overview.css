@@ -2,7 +2,7 @@
   --focus-color: var(--accent);
   display: grid;
   grid-template-columns: minmax(280px, auto) minmax(0, 1fr);
-  gap: 24px 48px;
+  gap: 24px 32px;
   padding: 24px 28px;
   border-radius: 16px;
   background: var(--app-bar);
@@ -14,7 +14,7 @@
     font-size: 0.8125rem;
   }
 
-  @media (width < 1200px) {
+  @media (width < 1000px) {
     grid-template-columns: minmax(0, 1fr);
   }
 }

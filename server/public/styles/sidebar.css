@@ -109,3 +109,47 @@
     white-space: nowrap;
   }
 }
+
+@media (800px <= width < 1240px) {
+  .sidebar {
+    gap: 8px;
+    padding: 16px 6px 8px;
+
+    ul {
+      padding: 6px 0;
+    }
+
+    nav a {
+      flex-direction: column;
+      gap: 0;
+      padding: 5px 0;
+      font-size: 0.75rem;
+    }
+
+    .preferences {
+      flex-direction: column;
+      gap: 6px;
+      padding: 0;
+    }
+
+    .preferences a {
+      flex: 1;
+    }
+  }
+
+  .brand,
+  .sidebar-account {
+    justify-content: center;
+
+    > span {
+      position: absolute;
+      width: 1px;
+      overflow: hidden;
+      clip-path: inset(50%);
+    }
+  }
+
+  .sidebar-account {
+    padding: 8px 0 0;
+  }
+}

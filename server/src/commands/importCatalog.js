@@ -37,11 +37,12 @@ function formatOutcome({ differences, catalogVersion }) {
   return 'Saved to the draft. Publish it in the back office, or run again with --publish.';
 }
 
-function formatResult(result) {
+function formatResult(result, databasePath) {
   const { rowCount, planCount, bandCount, ignored } = result.summary;
   const formatCounts = ({ kind, added, changed, removed }) =>
     `${LOCALE.t(`catalog.import.kinds.${kind}`)}: ${added} added, ${changed} changed, ${removed} removed`;
   return [
+    `Database: ${databasePath}`,
     `Read ${rowCount} rows: ${planCount} plans, ${bandCount} price bands`,
     ...describeIgnoredContent(LOCALE, ignored),
     ...countDifferences(result.differences).map(formatCounts),
@@ -70,7 +71,7 @@ export async function run(context, { values, positionals }) {
   const { publish, 'accept-warnings': acceptWarnings } = values;
   try {
     const input = { content, fileName, publish, acceptWarnings };
-    console.log(formatResult(await importCatalog(context, null, input)));
+    console.log(formatResult(await importCatalog(context, null, input), context.database.name));
   } catch (error) {
     throw error instanceof CatalogError ? new UsageError(formatRefusal(fileName, error)) : error;
   }

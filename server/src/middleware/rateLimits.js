@@ -2,6 +2,7 @@
 // address, so one person's retries cannot lock out an office that shares it.
 import { HOUR, ipKeyGenerator, MINUTE, rateLimit } from 'express-rate-limit';
 import { ApiError } from '../errors.js';
+import { readText } from '../pages/input.js';
 import { hashSha256 } from '../services/tokens.js';
 
 function getAddressKey(request) {
@@ -10,7 +11,7 @@ function getAddressKey(request) {
 
 /** The hash bounds the memory that one key takes. */
 function getEmailKey({ body }) {
-  return hashSha256(typeof body?.email === 'string' ? body.email.trim().toLowerCase() : '');
+  return hashSha256(readText(body, 'email').trim().toLowerCase());
 }
 
 function getEmailAndAddressKey(request) {

@@ -1,6 +1,6 @@
-/** Returns one text value of a query or form body. An absent or repeated field is empty. */
+/** Returns a field of a query or form body: empty if absent, and the last value if repeated. */
 export function readText(source, name) {
-  const value = source?.[name];
+  const value = [source?.[name]].flat().at(-1);
   // Browsers submit a text area's line breaks as CRLF.
   return typeof value === 'string' ? value.replaceAll('\r\n', '\n') : '';
 }

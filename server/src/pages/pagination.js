@@ -4,7 +4,7 @@ const DEFAULT_PAGE_SIZE = 25;
 
 /**
  * Loads the page that the query selects. One extra row shows whether a next page exists, which
- * avoids counting all matches.
+ * avoids counting all matches. A page past the end gives the first page.
  *
  * @param {(range: { limit: number, offset: number }) => object[]} listRows
  */
@@ -17,6 +17,7 @@ export function loadPage(
   const number = /^[1-9]\d{0,6}$/.test(text) ? Number(text) : 1;
   const offset = (number - 1) * pageSize;
   const rows = listRows({ limit: pageSize + 1, offset });
+  if (rows.length === 0 && number > 1) return loadPage({}, listRows, { parameter, pageSize });
   return {
     rows: rows.slice(0, pageSize),
     hasNext: rows.length > pageSize,

@@ -31,7 +31,7 @@ export function createPasswordRouter(context) {
   router.use(createPageMiddleware(context));
 
   function requireTokenUser(request, response, next) {
-    request.user = findPasswordTokenUser(context, request.query.token);
+    request.user = findPasswordTokenUser(context, readText(request.query, 'token'));
     if (request.user) next();
     else renderExpired(response);
   }
@@ -46,13 +46,16 @@ export function createPasswordRouter(context) {
     });
     if (hasErrors(errors)) return renderForm(response.status(400), request.user, errors);
 
-    const user = await resetPassword(context, { token: request.query.token, password });
+    const user = await resetPassword(context, {
+      token: readText(request.query, 'token'),
+      password,
+    });
     if (user) response.redirect(303, buildUrl('/password/saved', { role: user.role }));
     else renderExpired(response);
   });
 
   router.get('/saved', ({ query }, response) => {
-    renderPasswordPage(response, 'saved', { isAdmin: query.role === 'admin' });
+    renderPasswordPage(response, 'saved', { isAdmin: readText(query, 'role') === 'admin' });
   });
 
   router.get('/forgot', (_request, response) => renderPasswordPage(response, 'forgot'));
@@ -67,7 +70,10 @@ export function createPasswordRouter(context) {
   async function sendResetLink({ body }, response) {
     // Responding first keeps the response time from revealing which accounts exist.
     response.redirect(303, '/password/sent');
-    await requestPasswordReset(context, { email: body.email, language: response.locals.language });
+    await requestPasswordReset(context, {
+      email: readText(body, 'email'),
+      language: response.locals.language,
+    });
   }
 
   router.post('/forgot', parsePublicForm, requireEmail, context.resetLimiters, sendResetLink);

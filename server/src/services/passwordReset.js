@@ -55,7 +55,7 @@ export async function requestPasswordReset(context, { email, language }) {
 
 /** Returns the user whose password `token` can set, or null for an unusable token. */
 export function findPasswordTokenUser({ database, clock }, token) {
-  const passwordToken = typeof token === 'string' && findPasswordToken(database, hashSha256(token));
+  const passwordToken = findPasswordToken(database, hashSha256(token));
   if (!passwordToken || passwordToken.expiresAt <= clock.getNow().toISOString()) return null;
   const user = findUserById(database, passwordToken.userId);
   return user.active ? user : null;

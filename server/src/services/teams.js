@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { checkText, collectErrors, isBlank, normalizeText } from '@soleira/domain';
+import {
+  checkText,
+  collapseWhitespace,
+  collectErrors,
+  isBlank,
+  normalizeText,
+} from '@soleira/domain';
 import { runInTransaction } from '../database/statements.js';
 import { requireFound } from '../errors.js';
 import {
@@ -33,10 +39,10 @@ function assertValidTeam(database, { id, name }) {
 }
 
 export function createTeam(context, actor, { name }) {
-  const team = { id: randomUUID(), name };
+  const team = { id: randomUUID(), name: collapseWhitespace(name) };
   return runInTransaction(context.database, () => {
     assertValidTeam(context.database, team);
-    recordAudit(context, actor, 'team_created', { name });
+    recordAudit(context, actor, 'team_created', { name: team.name });
     return insertTeam(context.database, team);
   });
 }
@@ -44,13 +50,12 @@ export function createTeam(context, actor, { name }) {
 /** Returns null for an empty `name`. */
 export function findOrCreateTeam(context, actor, name) {
   if (isBlank(name)) return null;
-  return (
-    findTeamByName(context.database, name) ?? createTeam(context, actor, { name: name.trim() })
-  );
+  return findTeamByName(context.database, name) ?? createTeam(context, actor, { name });
 }
 
-export function renameTeam(context, actor, { id, name }) {
+export function renameTeam(context, actor, { id, name: typedName }) {
   const { database } = context;
+  const name = collapseWhitespace(typedName);
   runInTransaction(database, () => {
     const formerName = getTeam(database, id).name;
     if (name === formerName) return;

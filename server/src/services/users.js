@@ -4,6 +4,7 @@ import {
   checkOption,
   checkOptional,
   checkText,
+  collapseWhitespace,
   collectErrors,
   ROLES,
 } from '@soleira/domain';
@@ -42,7 +43,15 @@ export function createUser(context, actor, { name, email, role, teamName, passwo
     const id = randomUUID();
     const teamId = findOrCreateTeam(context, actor, teamName)?.id ?? null;
     const createdAt = clock.getNow().toISOString();
-    insertUser(database, { id, name: name.trim(), email, role, teamId, passwordHash, createdAt });
+    insertUser(database, {
+      id,
+      name: collapseWhitespace(name),
+      email,
+      role,
+      teamId,
+      passwordHash,
+      createdAt,
+    });
     recordAudit(context, actor, 'user_created', { userId: id, name, email, role });
     return findUserById(database, id);
   });

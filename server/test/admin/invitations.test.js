@@ -43,6 +43,15 @@ test('matches an existing team despite case and accents', async () => {
   assert.equal(findUserByEmail(context.database, INVITEE.email).teamId, users.rep.teamId);
 });
 
+test('collapses repeated spaces in the names of a user and a new team', async () => {
+  const { browser } = await openBackOffice();
+  const fields = { ...INVITEE, name: 'Bruna  Dias', teamName: 'São  Paulo' };
+
+  const page = await browser.submit('/admin/users/invite', fields);
+
+  assert.deepEqual(['name', 'teamName'].map(page.getValue), ['Bruna Dias', 'São Paulo']);
+});
+
 test('keeps what was typed when a rep has no team', async () => {
   const { browser } = await openBackOffice();
 

@@ -47,12 +47,28 @@ for (const [path, expectedTitle] of [
   });
 }
 
-test('ignores malformed paging and repeated parameters', async () => {
+test('ignores a malformed page number and an unknown option', async () => {
   const { browser } = await openBackOffice();
 
-  const page = await browser.open('/admin/users?page=-1e99&query=a&query=b&role=unknown');
+  const page = await browser.open('/admin/users?page=-1e99&role=unknown');
 
   assert.equal(page.$('tbody tr').length, 6);
+});
+
+test('applies the last value of a repeated filter', async () => {
+  const { browser } = await openBackOffice();
+
+  const page = await browser.open('/admin/users?role=rep&role=admin');
+
+  assert.deepEqual(page.listTexts('.row-link'), ['Alice Duarte']);
+});
+
+test('shows the first page instead of an empty state for a page past the end', async () => {
+  const { browser } = await openBackOffice();
+
+  const page = await browser.open('/admin/teams?page=2');
+
+  assert.deepEqual(page.listTexts('tbody th'), ['Campinas', 'Santos']);
 });
 
 test('serves every style sheet and script that a page references', async () => {

@@ -55,6 +55,14 @@ test('finds a sale by its proposal number', async () => {
   assert.deepEqual(page.listTexts('.row-link'), ['João da Silva']);
 });
 
+test('finds a sale by a proposal number that was copied with its label', async () => {
+  const { browser, sale } = await openBackOfficeWithSales();
+
+  const page = await browser.open(`/admin/sales?query=No.+${sale.proposalNo}`);
+
+  assert.deepEqual(page.listTexts('.row-link'), ['João da Silva']);
+});
+
 test('lists the newest sale first', async () => {
   const { browser } = await openBackOfficeWithSales();
 

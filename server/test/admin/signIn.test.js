@@ -83,6 +83,17 @@ test("counts the API's failed sign-ins towards the rate limit", async () => {
   assert.match(page.getText('[role=alert]'), /Too many attempts/);
 });
 
+test('counts a repeated e-mail field towards the rate limit of that e-mail', async () => {
+  const { browser, users } = createBackOffice();
+  for (let attempt = 0; attempt < 10; attempt += 1) {
+    await signInAs(browser, { email: ['', users.admin.email] }, 'wrong');
+  }
+
+  const page = await signInAs(browser, users.admin);
+
+  assert.equal(page.status, 429);
+});
+
 test('sets an HttpOnly SameSite session cookie that works on plain HTTP', async () => {
   const { browser, users } = createBackOffice();
   await browser.open('/admin/sign-in');

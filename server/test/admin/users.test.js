@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { countOwnedClients } from '../../src/repositories/backOffice/clients.js';
 import { findUserById } from '../../src/repositories/users.js';
 import { updateAccount } from '../../src/services/backOffice/accounts.js';
+import { reassignAllClients } from '../../src/services/backOffice/reassignment.js';
 import { authenticateToken, createSession } from '../../src/services/sessions.js';
 import { createUser } from '../../src/services/users.js';
 import { insertClient } from '../support/operations.js';
@@ -128,6 +129,23 @@ test("reassigns all of a user's clients across several batches", async () => {
 
   assert.equal(page.getText('.banner'), '120 clients reassigned to Tiago Moura.');
   assert.equal(countOwnedClients(context.database, users.teammate.id), 120);
+});
+
+test('ends two simultaneous reassignments in opposite directions', async () => {
+  const { context, users } = await openBackOffice();
+  insertClient(context, users.rep);
+  const reassignClients = (formerOwner, newOwner) =>
+    reassignAllClients(context, users.admin, {
+      formerOwnerId: formerOwner.id,
+      newOwnerId: newOwner.id,
+    });
+
+  const clientCounts = await Promise.all([
+    reassignClients(users.rep, users.teammate),
+    reassignClients(users.teammate, users.rep),
+  ]);
+
+  assert.deepEqual(clientCounts, [1, 1]);
 });
 
 test('refuses to reassign clients to their current owner', async () => {

@@ -23,7 +23,7 @@ async function runImport(t, content, ...flags) {
   const publishedCatalog = getCurrentCatalog(context.database);
   const draftCatalog = getDraftCatalog(context);
   context.database.close();
-  return { ...output, initialCatalog, publishedCatalog, draftCatalog };
+  return { ...output, databasePath, initialCatalog, publishedCatalog, draftCatalog };
 }
 
 test('imports into the draft without --publish', async (t) => {
@@ -31,6 +31,12 @@ test('imports into the draft without --publish', async (t) => {
 
   assert.deepEqual(listPrices(draftCatalog), [11050, 22075]);
   assert.deepEqual(publishedCatalog, initialCatalog);
+});
+
+test('names the database that it imported into', async (t) => {
+  const { stdout, databasePath } = await runImport(t, CSV);
+
+  assert.ok(stdout.includes(databasePath));
 });
 
 test('publishes with --publish and --accept-warnings', async (t) => {

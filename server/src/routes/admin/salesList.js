@@ -1,3 +1,4 @@
+import { extractDigits } from '@soleira/domain';
 import { Router } from 'express';
 import { toOfficeDate } from '../../calendar.js';
 import { ApiError } from '../../errors.js';
@@ -24,7 +25,12 @@ export function createSalesListRouter(context) {
     const form = readListFilters(database, request, response);
     const status = readOption(request.query, 'status', STATUSES);
     if (!form.isValid) return { form, status, filters: null };
-    const search = prepareSaleSearch(database, form.terms);
+    // A copied proposal number often includes its label, as in "Nº 2027-48301927".
+    const [proposalNo] = form.values.query.match(/\b\d{4}-\d{8}\b/) ?? [];
+    const search = prepareSaleSearch(
+      database,
+      proposalNo ? [extractDigits(proposalNo)] : form.terms,
+    );
     const isOldestFirst = status === 'submitted';
     return {
       form,
@@ -50,8 +56,9 @@ export function createSalesListRouter(context) {
   router.post('/export', async (request, response) => {
     const { t } = response.locals;
     const { form, status, filters } = readSaleFilters(request, response);
-    if (!filters)
+    if (!filters) {
       throw new ApiError('invalid_request', `invalid filters: ${Object.keys(form.errors)}`);
+    }
 
     // The entry precedes the data, so that an interrupted download is also on record.
     recordAudit(context, request.user, 'sales_exported', { filters: { status, ...form.values } });

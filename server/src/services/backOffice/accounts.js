@@ -1,4 +1,4 @@
-import { collectErrors, pickChangedFields } from '@soleira/domain';
+import { collapseWhitespace, collectErrors, pickChangedFields } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
 import { requireFound } from '../../errors.js';
 import {
@@ -38,8 +38,9 @@ function checkRoleChange(database, account, role) {
   return role === 'admin' && countOwnedClients(database, account.id) > 0 ? 'owns_clients' : null;
 }
 
-export function updateAccount(context, actor, { id, name, email, role, teamName }) {
+export function updateAccount(context, actor, { id, name: typedName, email, role, teamName }) {
   const { database } = context;
+  const name = collapseWhitespace(typedName);
   runInTransaction(database, () => {
     const account = getAccount(database, id);
     assertValidUser(database, { id, name, email, role, teamName });

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { collectErrors } from '@soleira/domain';
 import { runInTransaction } from '../../database/statements.js';
-import { listOwnedClients } from '../../repositories/backOffice/clients.js';
+import { countOwnedClients, listOwnedClients } from '../../repositories/backOffice/clients.js';
 import { findUserById } from '../../repositories/users.js';
 import { updateClient } from '../clients.js';
 import { assertValid } from '../validation.js';
@@ -29,14 +29,17 @@ export function reassignClient(context, actor, { id, version }, ownerId) {
 
 /** Commits in batches and yields between them, so that sync requests are served meanwhile. */
 export async function reassignAllClients(context, actor, { formerOwnerId, newOwnerId }) {
+  // Without this bound, two simultaneous reassignments in opposite directions would never end.
+  const initialCount = countOwnedClients(context.database, formerOwnerId);
   let clientCount = 0;
-  for (;;) {
+  while (clientCount < initialCount) {
     const clients = listOwnedClients(context.database, formerOwnerId, BATCH_SIZE);
-    if (clients.length === 0) return clientCount;
+    if (clients.length === 0) break;
     runInTransaction(context.database, () => {
       for (const client of clients) reassignClient(context, actor, client, newOwnerId);
     });
     clientCount += clients.length;
     await setImmediate();
   }
+  return clientCount;
 }
