@@ -22,3 +22,22 @@ for (const colorScheme of ['light', 'dark']) {
     expect(findings).toEqual([]);
   });
 }
+
+test('no back-office page or table scrolls sideways at 1024 px', async ({ page, server }) => {
+  test.slow();
+  // Portuguese has the longer texts.
+  await page.goto(`${server.url}/admin?language=pt-BR`);
+  const overflowingPages = [];
+
+  await visitBackOfficePages(page, server, async (name) => {
+    await page.setViewportSize({ width: 1024, height: 768 });
+    const hasOverflow = await page
+      .locator('html, .table-scroll')
+      .evaluateAll((elements) =>
+        elements.some((element) => element.scrollWidth > element.clientWidth),
+      );
+    if (hasOverflow) overflowingPages.push(name);
+  });
+
+  expect(overflowingPages).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { getStatement } from '../database/statements.js';
 
 export function findSetting(database, key) {
@@ -11,6 +12,12 @@ export function saveSetting(database, key, value) {
     key,
     value,
   );
+}
+
+/** Returns the setting, after saving a random UUID if it is absent. */
+export function ensureRandomSetting(database, key) {
+  if (findSetting(database, key) === null) saveSetting(database, key, randomUUID());
+  return findSetting(database, key);
 }
 
 export function deleteSetting(database, key) {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   checkEmail,
   checkOption,
@@ -13,6 +12,7 @@ import { ApiError } from '../errors.js';
 import { findUserByEmail, findUserById, insertUser } from '../repositories/users.js';
 import { recordAudit } from './audit.js';
 import { findOrCreateTeam } from './teams.js';
+import { createUserId } from './userIds.js';
 import { assertValid } from './validation.js';
 
 /** @param {string} [user.id] Absent for a new user. */
@@ -40,7 +40,7 @@ export function createUser(context, actor, { name, email, role, teamName, passwo
   const { database, clock } = context;
   return runInTransaction(database, () => {
     assertValidUser(database, { name, email, role, teamName });
-    const id = randomUUID();
+    const id = createUserId(database, email);
     const teamId = findOrCreateTeam(context, actor, teamName)?.id ?? null;
     const createdAt = clock.getNow().toISOString();
     insertUser(database, {

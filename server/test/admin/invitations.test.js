@@ -115,3 +115,13 @@ test('does not restore the link when a user is reactivated', async () => {
 
   assert.equal(findLinkUser(context), null);
 });
+
+test("invites a new user with another user's former e-mail", async () => {
+  const { browser, context, users } = await openBackOffice();
+  const userPage = await browser.open(`/admin/users/${users.rep.id}`);
+  await browser.submitEditForm(userPage, { email: 'renata@example.com' });
+
+  await browser.submit('/admin/users/invite', { ...INVITEE, email: users.rep.email });
+
+  assert.equal(findLinkUser(context).name, INVITEE.name);
+});

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { buildClient } from '../../../domain/test/builders.js';
 import { writeBackup } from '../../src/database/backup.js';
+import { createUser } from '../../src/services/users.js';
 import {
   describeRefusal,
   serveContext,
@@ -28,7 +29,7 @@ async function startBackedUpApi(t) {
     const { signInAs } = await serveContext(t, createTestContext({ databasePath }));
     return signInAs(api.users.rep);
   }
-  return { ...api, startRestoredApi };
+  return { ...api, databasePath, startRestoredApi };
 }
 
 async function getEpoch(caller) {
@@ -111,4 +112,15 @@ test('makes a replayed update without a receipt a conflict, even on an equal ver
   const result = await restoredRep.pushOperation(markAsReplay(operation));
 
   assert.deepEqual(result, { opId: operation.id, status: 'conflict', serverRecord: client });
+});
+
+test('gives the same id to a user who is created again after a restore', async (t) => {
+  const { context, databasePath } = await startBackedUpApi(t);
+  const values = { name: 'Bruna Dias', role: 'rep', teamName: 'Norte' };
+  const { id } = createUser(context, null, { ...values, email: 'bruna@example.com' });
+  const restoredContext = createTestContext({ databasePath });
+
+  const user = createUser(restoredContext, null, { ...values, email: 'Bruna@example.com' });
+
+  assert.equal(user.id, id);
 });

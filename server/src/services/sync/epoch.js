@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-import { findSetting, saveSetting } from '../../repositories/settings.js';
+import { ensureRandomSetting } from '../../repositories/settings.js';
 
 /** A backup has no epoch, so a restored database gets a new one and phones detect the restore. */
 export function ensureEpoch(database) {
-  if (findSetting(database, 'epoch') === null) saveSetting(database, 'epoch', randomUUID());
-  return findSetting(database, 'epoch');
+  return ensureRandomSetting(database, 'epoch');
 }
