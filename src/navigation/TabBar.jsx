@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets }) {
               weight={isSelected ? 'semibold' : 'regular'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.25}
+              hasLimitedScale
             >
               {t(`common.tabs.${name.toLowerCase()}`)}
             </Text>

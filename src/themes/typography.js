@@ -12,6 +12,7 @@ export const fontFamilies = {
 };
 
 export const MAX_FONT_SCALE = 1.6;
+export const LIMITED_FONT_SCALE = 1.25;
 
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38 },

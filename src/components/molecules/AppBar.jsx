@@ -33,6 +33,7 @@ export function AppBar({ title, subtitle, isTopLevel, onBack, actions, children 
         <View style={[styles.titles, isTopLevel && styles.topLevelTitles]}>
           {title ? (
             <Text
+              hasLimitedScale
               role="heading"
               variant={isTopLevel ? 'headline' : 'title'}
               color="onAppBar"
@@ -42,7 +43,7 @@ export function AppBar({ title, subtitle, isTopLevel, onBack, actions, children 
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" color="onAppBarVariant" numberOfLines={1}>
+            <Text hasLimitedScale variant="caption" color="onAppBarVariant" numberOfLines={1}>
               {subtitle}
             </Text>
           ) : null}

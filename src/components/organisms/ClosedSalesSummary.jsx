@@ -10,9 +10,6 @@ import { spacing } from '@themes/metrics';
 const CHART_HEIGHT = 52;
 const MIN_BAR_HEIGHT = 4;
 
-// The summary does not scroll, so the largest text would leave little room for the content.
-const MAX_FONT_SCALE = 1.25;
-
 function TrendChart({ label, values }) {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
@@ -39,9 +36,7 @@ function TrendChart({ label, values }) {
 }
 
 function SummaryText({ variant = 'caption', color = 'onAppBarVariant', ...textProps }) {
-  return (
-    <Text variant={variant} color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />
-  );
+  return <Text variant={variant} color={color} hasLimitedScale {...textProps} />;
 }
 
 /** Closed sales with their value and lives, and a chart of `trend`, for use on the app bar colour. */

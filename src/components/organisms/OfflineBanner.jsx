@@ -14,8 +14,8 @@ export function OfflineBanner({ children }) {
   return (
     <Banner aria-live="polite" color="warningContainer">
       <Icon name="cloud-off-outline" size={18} color="warning" />
-      <Text variant="caption" color="warning" style={styles.text}>
-        <Text variant="caption" weight="semibold" color="warning">
+      <Text hasLimitedScale variant="caption" color="warning" style={styles.text}>
+        <Text hasLimitedScale variant="caption" weight="semibold" color="warning">
           {t('common.offline.title')}
         </Text>{' '}
         {t('common.offline.message')}

@@ -29,7 +29,7 @@ function LastSyncTime({ color }) {
 
   if (!isSuccess) return null;
   return (
-    <Text variant="caption" color={color} align="right" style={styles.lastSync}>
+    <Text hasLimitedScale variant="caption" color={color} align="right" style={styles.lastSync}>
       {lastSyncAt ? formatLastSync() : t('sync.status.neverSynced')}
     </Text>
   );
@@ -44,7 +44,7 @@ function SyncProgress({ phase, completedCount = 0, totalCount }) {
   return (
     <>
       <ActivityIndicator aria-hidden size={18} color={colors.primary} />
-      <Text variant="caption" color="primary" style={styles.message}>
+      <Text hasLimitedScale variant="caption" color="primary" style={styles.message}>
         {completedCount > 0
           ? t(`sync.progress.${phase}`, { completedCount, totalCount: expectedCount })
           : t('sync.status.syncing')}
@@ -62,7 +62,13 @@ function SyncResult({ hasFailed }) {
   return (
     <>
       <Icon name={hasFailed ? 'cloud-alert-outline' : 'cloud-outline'} size={18} color={color} />
-      <Text variant="caption" weight="semibold" color={color} style={styles.message}>
+      <Text
+        hasLimitedScale
+        variant="caption"
+        weight="semibold"
+        color={color}
+        style={styles.message}
+      >
         {hasFailed ? t('sync.status.failed') : t('sync.status.online')}
       </Text>
     </>

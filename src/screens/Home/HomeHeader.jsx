@@ -24,10 +24,10 @@ export function HomeHeader({ summary }) {
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <View style={styles.greetingRow}>
         <View style={styles.greeting}>
-          <Text variant="caption" color="onAppBarVariant" numberOfLines={1}>
+          <Text hasLimitedScale variant="caption" color="onAppBarVariant" numberOfLines={1}>
             {formatDate(today, 'weekday')}
           </Text>
-          <Text role="heading" variant="title" color="onAppBar" numberOfLines={1}>
+          <Text hasLimitedScale role="heading" variant="title" color="onAppBar" numberOfLines={1}>
             {t('home.greeting', { name: getFirstName(name) })}
           </Text>
         </View>

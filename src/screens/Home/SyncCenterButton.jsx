@@ -32,7 +32,7 @@ export function SyncCenterButton() {
     >
       <View style={[styles.chip, hasProblems && styles.problemChip]}>
         <Icon name={hasProblems ? 'alert' : queueIcon} size={18} color={color} />
-        <Text variant="caption" weight="semibold" color={color} maxFontSizeMultiplier={1.25}>
+        <Text variant="caption" weight="semibold" color={color} hasLimitedScale>
           {label}
         </Text>
       </View>

@@ -13,13 +13,13 @@ export function ProfileHeader() {
     <View style={styles.profile}>
       <Avatar name={name} size={60} />
       <View style={styles.texts}>
-        <Text variant="heading" color="onAppBar" numberOfLines={2}>
+        <Text hasLimitedScale variant="heading" color="onAppBar" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="caption" color="onAppBarVariant">
+        <Text hasLimitedScale variant="caption" color="onAppBarVariant">
           {t(`common.role.${role}`)}
         </Text>
-        <Text variant="caption" color="onAppBarVariant" numberOfLines={1}>
+        <Text hasLimitedScale variant="caption" color="onAppBarVariant" numberOfLines={1}>
           {email}
         </Text>
       </View>

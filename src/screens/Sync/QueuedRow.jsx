@@ -53,7 +53,7 @@ export function QueuedRow({ item, isFirst, isLast }) {
         title={describeSubject(t, item)}
         titleLineCount={2}
         trailing={
-          <Text variant="footnote" align="right" maxFontSizeMultiplier={1.25} style={styles.state}>
+          <Text variant="footnote" align="right" hasLimitedScale style={styles.state}>
             <DeliveryState item={item} />
           </Text>
         }

@@ -30,6 +30,7 @@ export function MonthSummary({ month, monthlyTrend, onChangeMonth }) {
           onPress={() => shiftMonth(-1)}
         />
         <Text
+          hasLimitedScale
           aria-live="polite"
           weight="semibold"
           color="onAppBar"

@@ -40,3 +40,10 @@ test("a choice does not shift the rows of a SelectField's wheel", async () => {
   const labels = screen.getByTestId('ios_picker').props.items.map(({ label }) => label);
   expect(labels).toEqual(['Choose…', 'Female', 'Male', 'Other']);
 });
+
+test('large text enlarges the fixed header less than the content', async () => {
+  await renderSignedInApp();
+
+  expect(screen.getByText(/^Hello, /)).toHaveProp('maxFontSizeMultiplier', 1.25);
+  expect(screen.getByText('New client')).toHaveProp('maxFontSizeMultiplier', 1.6);
+});
