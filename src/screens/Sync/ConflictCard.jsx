@@ -14,14 +14,19 @@ function describeConflict(t, { kind, conflict }) {
   return kind === 'delete' ? t('sync.conflict.deletedHere') : t('sync.conflict.changedOnBoth');
 }
 
-function FieldComparisons({ fields, conflict }) {
+function FieldComparisons({ fields, item: { kind, conflict } }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
   const { data: members = [] } = useTeamMembers();
+  // Choosing a deleted side deletes the record, so its last values would mislead.
+  const deletedTexts = {
+    ...(kind === 'delete' && { localText: t('sync.conflict.deleted') }),
+    ...(conflict.serverRecord?.deleted && { serverText: t('sync.conflict.deleted') }),
+  };
   return describeDifferences({ t, formatDate, members }, fields, conflict).map((difference) => (
     <FieldComparison
       key={difference.field}
-      difference={difference}
+      difference={{ ...difference, ...deletedTexts }}
       localLabel={t('sync.conflict.mine')}
       serverLabel={t('sync.conflict.server')}
     />
@@ -32,6 +37,7 @@ export function ConflictCard({ item, resolution }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { kind, conflict } = item;
+  const serverOnlyFields = conflict.serverRecord?.deleted ? [] : conflict.serverOnlyFields;
 
   function chooseSide(side) {
     const onResolved = () => showSuccess(t(`sync.conflict.resolved.${side}`));
@@ -40,11 +46,11 @@ export function ConflictCard({ item, resolution }) {
 
   return (
     <ProblemCard item={item} message={describeConflict(t, item)}>
-      <FieldComparisons fields={conflict.disputedFields} conflict={conflict} />
-      {conflict.serverOnlyFields.length > 0 && kind !== 'delete' && (
+      <FieldComparisons fields={conflict.disputedFields} item={item} />
+      {serverOnlyFields.length > 0 && kind !== 'delete' && (
         <Text variant="caption">{t('sync.conflict.serverOnly')}</Text>
       )}
-      <FieldComparisons fields={conflict.serverOnlyFields} conflict={conflict} />
+      <FieldComparisons fields={serverOnlyFields} item={item} />
       <ProblemActions>
         {['local', 'server'].map((side) => (
           <Button

@@ -109,10 +109,19 @@ test('a double tap on "Take server" does not resolve the next conflict', async (
 });
 
 describe('a deletion on one side', () => {
+  const deleteOnServer = (store, { id }) => deleteClient(store, id);
+
+  test.each([
+    ['Phone, Server: (record deleted)', { changeOnServer: deleteOnServer }],
+    ['CEP, Mine: (record deleted)', { changeOnPhone: deleteOpenClient }],
+  ])("is shown instead of that side's value: %s", async (expectedLabel, changes) => {
+    await renderConflict(changes);
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+  });
+
   test('"Keep mine" restores a client deleted on the server', async () => {
-    const { findServerClient } = await renderConflict({
-      changeOnServer: (store, { id }) => deleteClient(store, id),
-    });
+    const { findServerClient } = await renderConflict({ changeOnServer: deleteOnServer });
     await screen.findByText(/^This was deleted on the server/);
 
     await pressButton('Keep mine');
