@@ -11,13 +11,20 @@ function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
 }
 
-test('sign-in and password reset', async ({ page, openApp, captureScreen, t }) => {
+test('sign-in and password reset', async ({ page, server, openApp, captureScreen, t }) => {
   await openApp();
   await page.getByText(t('auth.tagline')).waitFor();
   await captureScreen('sign-in');
   await pressButton(page, t('auth.signIn'));
   await captureScreen('sign-in-invalid');
+  server.setMode('offline');
+  await submitCredentials(page, DEV_ACCOUNTS.rep);
+  await page.getByText(t('errors.network_error')).waitFor();
+  await captureScreen('sign-in-offline');
+  server.setMode('slow');
   await submitCredentials(page, DEV_ACCOUNTS.admin);
+  await captureScreen('sign-in-slow');
+  server.setMode('normal');
   await page.getByRole('alert').waitFor();
   await captureScreen('sign-in-admin');
   await pressButton(page, t('auth.forgotPassword'));
@@ -64,7 +71,6 @@ test('failed unlocks', async ({ page, server, openApp, captureScreen, t }) => {
   await signIn(page, DEV_ACCOUNTS.newRep);
   await page.reload();
   for (const pin of Array(4).fill(WRONG_PIN)) await enterPin(page, pin);
-  await captureScreen('lock-landscape', { isLandscape: true });
   await captureScreen('lock-last-attempt');
   server.setMode('slow');
   await enterPin(page, WRONG_PIN);

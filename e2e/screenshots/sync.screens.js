@@ -1,6 +1,10 @@
 import { DEV_ACCOUNTS } from '../../dev/server/accounts.mjs';
 import { findUserById } from '../../server/src/repositories/users.js';
-import { updateRecord } from '../../server/test/support/operations.js';
+import {
+  applyOperation,
+  buildDeleteOperation,
+  updateRecord,
+} from '../../server/test/support/operations.js';
 import { logContact, openClient, registerClient, saveForm } from '../support/flows/clients.js';
 import { openSyncCenter, waitForSync } from '../support/flows/home.js';
 import { acceptTerms, confirmSignature, drawSignature, openTerms } from '../support/flows/sales.js';
@@ -48,6 +52,12 @@ test('queued and refused items', async ({ page, server, captureScreen, t }) => {
   await page.getByText(t('errors.internal_error')).waitFor();
   await captureScreen('sync-backoff');
 
+  for (let attempt = 2; attempt <= 5; attempt++) {
+    await clickButton(page, t('common.actions.syncNow'));
+  }
+  await page.getByText(t('sync.failure.attemptCount', { count: 5 })).waitFor();
+  await captureScreen('sync-failed');
+
   server.setMode('refusing');
   await clickButton(page, t('common.actions.syncNow'));
   await page.getByRole('button', { name: t('sync.failure.correct') }).waitFor();
@@ -92,4 +102,17 @@ test('a conflict and a superseded contract', async ({ page, server, captureScree
   await clickButton(page, t('sync.conflict.choose.server'));
   await page.getByText(t('sync.conflict.changedOnBoth')).waitFor({ state: 'detached' });
   await captureScreen('sync-contract');
+});
+
+test('a client deleted on the server', async ({ page, server, captureScreen, t }) => {
+  const { client, owner } = findLatestProposal(server.context);
+  await openClient(page, client.name);
+  await clickButton(page, t('common.actions.edit'));
+  await page.getByRole('textbox', { name: t('common.fields.phone') }).fill('11900000177');
+  applyOperation(server.context, owner, buildDeleteOperation('client', client));
+  await saveForm(page);
+  await clickButton(page, t('common.actions.back'));
+  await openSyncCenter(page);
+  await page.getByText(t('sync.conflict.deletedOnServer')).waitFor();
+  await captureScreen('sync-conflict-deleted');
 });

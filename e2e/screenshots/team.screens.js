@@ -1,4 +1,6 @@
 import { DEV_ACCOUNTS } from '../../dev/server/accounts.mjs';
+import { findUserByEmail } from '../../server/src/repositories/users.js';
+import { deactivateAccount } from '../../server/src/services/backOffice/accounts.js';
 import { waitForSync } from '../support/flows/home.js';
 import { signIn } from '../support/signIn.js';
 import { test } from './fixtures.js';
@@ -27,4 +29,25 @@ test("a supervisor's Home and team", async ({ page, openApp, captureScreen, t })
 
   await clickButton(DEV_ACCOUNTS.newRep.name);
   await captureScreen('team-reassign-confirmation');
+});
+
+test('a team offline, with a deactivated rep', async ({
+  page,
+  server,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const { context } = server;
+  const [admin, rep] = [DEV_ACCOUNTS.admin, DEV_ACCOUNTS.rep].map(({ email }) =>
+    findUserByEmail(context.database, email),
+  );
+  deactivateAccount(context, admin, rep.id);
+  await openApp();
+  await signIn(page, DEV_ACCOUNTS.supervisor);
+  await waitForSync(page);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: t('team.title') }).click();
+  await page.getByText(t('team.deactivated')).waitFor();
+  await captureScreen('team-offline');
 });
