@@ -5,7 +5,7 @@ import {
 } from '@repositories/outboxDelivery';
 import { getCurrentTimeMs } from '@repositories/time';
 import { runTransaction } from '@repositories/transaction';
-import { AppError } from '@services/errors';
+import { AppError, logUnexpectedError } from '@services/errors';
 import { createObservableState } from '@services/observable';
 
 import { getRetryDelayMs, MAX_RETRY_DELAY_MS } from './backoff';
@@ -87,6 +87,7 @@ export function createSyncEngine(store) {
     try {
       await attemptCycle(options);
     } catch (error) {
+      logUnexpectedError(store.services, 'sync cycle failed', error);
       failureCount += 1;
       status.updateState({ errorCode: error instanceof AppError ? error.code : 'storage_error' });
     }

@@ -78,6 +78,13 @@ describe('a local write that fails in the middle of a pulled page', () => {
     return { store, cursor, sale, errorCode };
   }
 
+  test('logs the cause', async () => {
+    const { store } = await arrangeFailedPage();
+
+    const messages = store.services.logger.entries.map(({ error }) => error.message);
+    expect(messages).toEqual(['database or disk is full']);
+  });
+
   test('rolls back the cursor with the rows', async () => {
     const { store, cursor, errorCode } = await arrangeFailedPage();
 
