@@ -23,6 +23,8 @@ test.beforeEach(async ({ page, openApp }) => {
 });
 
 test('Clear removes the ink from the canvas', async ({ page }) => {
+  // The toast lies over the canvas and would be part of the blank image.
+  await page.getByText('The proposal is ready to sign').waitFor({ state: 'hidden' });
   const blankImage = await getSignatureArea(page).screenshot();
   const isBlank = async () => blankImage.equals(await getSignatureArea(page).screenshot());
   await drawSignature(page);

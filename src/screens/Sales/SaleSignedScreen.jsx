@@ -67,7 +67,11 @@ export function SaleSignedScreen({ route, navigation }) {
           label={t('sales.viewSale')}
           onPress={() => navigation.replace('SaleDetail', { saleId })}
         />
-        <Button label={t('common.actions.done')} onPress={navigation.goBack} />
+        <Button
+          label={t('common.actions.done')}
+          onPress={navigation.goBack}
+          style={styles.doneButton}
+        />
       </BottomBar>
     </>
   );
@@ -84,6 +88,7 @@ const createStyles = ({ colors }) => ({
     marginBottom: spacing.xs,
     padding: spacing.xl,
   },
+  doneButton: { minWidth: 120 },
   checkCircle: {
     marginBottom: spacing.md,
     padding: spacing.lg,

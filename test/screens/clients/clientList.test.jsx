@@ -9,6 +9,7 @@ import {
   waitUntilAbsent,
 } from '../../support/interactions';
 import { renderSignedInApp } from '../../support/renderApp';
+import { syncApp } from '../../support/saleScenarios';
 import { startTestServer } from '../../support/testServer';
 
 const SEARCH_LABEL = 'Name, CPF, phone or address';
@@ -20,9 +21,10 @@ async function renderClientList({ role = 'rep' } = {}) {
   server.insertSubmittedSale({ client });
   server.insertClient({ name: 'Vera Prado', taxId: buildTaxId(1) });
   server.insertClient({ name: 'Bruno Toledo', taxId: buildTaxId(2) }, server.users.teammate);
-  await renderSignedInApp({ server, user: server.users[role] });
+  const app = await renderSignedInApp({ server, user: server.users[role] });
   await openTab('Clients');
   await screen.findByText('Vera Prado');
+  return app;
 }
 
 test('a row shows the dependent count, the city and the latest sale status', async () => {
@@ -68,4 +70,17 @@ test('a supervisor filters by rep', async () => {
 
   await waitUntilAbsent(() => screen.queryByText('Vera Prado'));
   expect(screen.getByText('Bruno Toledo')).toBeOnTheScreen();
+});
+
+test('a supervisor who becomes a rep loses the filter by rep', async () => {
+  const app = await renderClientList({ role: 'supervisor' });
+  const { server, user } = app;
+  await pressButton('Rep');
+  await pressControl('radio', 'Tiago Moura');
+  server.insertClient({ name: 'Zuleica Prado', taxId: buildTaxId(3) }, user);
+  server.context.database.prepare("UPDATE users SET role = 'rep' WHERE id = ?").run(user.id);
+
+  await syncApp(app);
+
+  expect(await screen.findByText('Zuleica Prado')).toBeOnTheScreen();
 });

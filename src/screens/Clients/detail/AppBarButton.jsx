@@ -4,21 +4,13 @@ import { Touchable } from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@themes/metrics';
 
-/** The header does not scroll, so larger text would leave too little height for the content. */
-export const MAX_HEADER_FONT_SCALE = 1.2;
-
 /** A translucent button on the app bar's colour. */
 export function AppBarButton({ icon, label, ...touchableProps }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
       <Icon name={icon} size={18} color="onAppBar" />
-      <Text
-        variant="caption"
-        weight="semibold"
-        color="onAppBar"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-      >
+      <Text variant="caption" weight="semibold" color="onAppBar" hasLimitedScale>
         {label}
       </Text>
     </Touchable>

@@ -12,7 +12,6 @@ import { useTranslation } from '@hooks/useTranslation';
 import { joinPhrases } from '@i18n/descriptions';
 import { spacing } from '@themes/metrics';
 
-import { MAX_HEADER_FONT_SCALE } from './AppBarButton';
 import { ClientMenu } from './ClientMenu';
 import { ContactButtons } from './ContactButtons';
 
@@ -47,16 +46,11 @@ export function ClientHeader({ client, hasSignedSale }) {
             variant={client.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}
             color="onAppBar"
             numberOfLines={3}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            hasLimitedScale
           >
             {client.name}
           </Text>
-          <Text
-            variant="caption"
-            color="onAppBarVariant"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          >
+          <Text variant="caption" color="onAppBarVariant" numberOfLines={1} hasLimitedScale>
             {joinPhrases(t('common.age', { count: age }), `${client.city}, ${client.state}`)}
           </Text>
         </View>

@@ -17,8 +17,6 @@ import { describeOffer } from '../describeOffer';
 import { SignatureCanvas } from './SignatureCanvas';
 import { useSignaturePad } from './useSignaturePad';
 
-// Larger text would leave too little height to sign in.
-const MAX_TEXT_SCALE = 1.2;
 // The contract scales the image to a fixed height, so a taller canvas would shrink the signature.
 const MIN_CANVAS_ASPECT_RATIO = 3 / 2;
 
@@ -39,7 +37,7 @@ export function SignaturePad({ sale, snapshot, onInkChange }) {
       weight={errorMessage ? 'semibold' : 'regular'}
       color={errorMessage ? 'error' : 'onSurfaceVariant'}
       style={isPortraitWindow ? styles.portraitMessage : styles.fill}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      hasLimitedScale
     >
       {errorMessage ?? t('sales.signature.consent')}
     </Text>
@@ -56,15 +54,10 @@ export function SignaturePad({ sale, snapshot, onInkChange }) {
           onPress={navigation.goBack}
         />
         <View style={styles.fill}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <Text role="heading" variant="heading" numberOfLines={1} hasLimitedScale>
             {t('sales.signature.prompt', { name: getFirstName(snapshot.holder.name) })}
           </Text>
-          <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="caption" hasLimitedScale>
             {describeOffer({ t, formatDate }, snapshot)}
           </Text>
         </View>
