@@ -9,10 +9,9 @@ import {
 } from '@repositories/syncResolution';
 import { AppError } from '@services/errors';
 
+import { DOUBLE_TAP_WINDOW_MS } from './useDoubleTapWindow';
 import { usePagedQuery } from './useLocalQuery';
 import { useStoreAction } from './useStoreAction';
-
-const DOUBLE_TAP_WINDOW_MS = 500;
 
 export function useSyncItems() {
   return usePagedQuery(['syncItems'], listSyncItems);

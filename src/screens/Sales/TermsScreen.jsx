@@ -9,6 +9,7 @@ import { QueryBoundary } from '@components/molecules/QueryBoundary';
 import { ScrollContent } from '@components/molecules/ScrollContent';
 import { SectionCard } from '@components/molecules/SectionCard';
 import { useDateFormatters } from '@hooks/useDateFormatters';
+import { useDoubleTapWindow } from '@hooks/useDoubleTapWindow';
 import { useFrozenProposal } from '@hooks/useProposal';
 import { useTranslation } from '@hooks/useTranslation';
 
@@ -19,6 +20,7 @@ import { UnsignableProposal } from './signing/UnsignableProposal';
 function ContractTerms({ snapshot, onContinue }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatters();
+  const hasJustOpened = useDoubleTapWindow();
   const planTerms = snapshot.terms?.trim();
   return (
     <>
@@ -41,7 +43,12 @@ function ContractTerms({ snapshot, onContinue }) {
         <BandPriceCard bands={snapshot.bands} />
       </ScrollContent>
       <BottomBar>
-        <Button icon="draw-pen" label={t('sales.terms.continue')} onPress={onContinue} />
+        <Button
+          icon="draw-pen"
+          label={t('sales.terms.continue')}
+          disabled={hasJustOpened}
+          onPress={onContinue}
+        />
       </BottomBar>
     </>
   );

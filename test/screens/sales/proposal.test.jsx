@@ -117,3 +117,12 @@ test("shows the plan's terms and the contract's clauses before the pad", async (
   for (const { text } of listContractClauses('en'))
     expect(screen.getByText(text)).toBeOnTheScreen();
 });
+
+test('the second half of a double tap cannot accept the terms', async () => {
+  const { services } = await renderProposal(addProposal);
+  jest.spyOn(services.clock, 'setTimeout').mockReturnValue(0);
+
+  await pressButton('Capture signature');
+
+  expect(await screen.findByRole('button', { name: 'Agree and sign' })).toBeDisabled();
+});
