@@ -1,7 +1,12 @@
 import { isValidCpf } from '@brazilian-utils/brazilian-utils/is-valid-cpf';
 import { DEPENDENT_FIELDS, normalizeDependent, validateDependent } from '@soleira/domain';
 
-import { createDependent, deleteDependent, updateDependent } from '@repositories/dependents';
+import {
+  createDependent,
+  deleteDependent,
+  getFamily,
+  updateDependent,
+} from '@repositories/dependents';
 import { getRecord } from '@repositories/records';
 
 import { useAction } from '../useAction';
@@ -11,19 +16,29 @@ import { toFormValues, useFormSource } from './useFormSource';
 
 export function useDependentFormSource({ clientId, dependentId }) {
   return useFormSource(`dependent:${clientId}:${dependentId ?? 'new'}`, async (store) => {
-    const client = await getRecord(store, 'client', clientId);
+    const { client, beneficiaries } = await getFamily(store, clientId);
     const dependent = dependentId ? await getRecord(store, 'dependent', dependentId) : {};
     const values = toFormValues(dependent, DEPENDENT_FIELDS);
-    return { clientId, dependentId, clientName: client.name, values };
+    const relativeTaxIds = beneficiaries
+      .filter(({ id, taxId }) => id !== dependentId && taxId !== null)
+      .map(({ taxId }) => taxId);
+    return { clientId, dependentId, clientName: client.name, relativeTaxIds, values };
   });
 }
 
 export function useDependentForm(source, { onSaved, onRemoved }) {
-  const { clientId, dependentId } = source;
+  const { clientId, dependentId, relativeTaxIds } = source;
   const today = useToday();
+
+  function validateForm(formValues) {
+    const values = normalizeDependent(formValues);
+    const errors = validateDependent(values, { today, isValidCpf });
+    return relativeTaxIds.includes(values.taxId) ? { ...errors, taxId: 'relative_tax_id' } : errors;
+  }
+
   const form = useDraftForm({
     source,
-    validate: (values) => validateDependent(normalizeDependent(values), { today, isValidCpf }),
+    validate: validateForm,
     saveRecord: (store, edit) =>
       dependentId
         ? updateDependent(store, { dependentId, ...edit })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBirthDate, buildDependent } from '../../../domain/test/builders';
+import { buildBirthDate, buildClient, buildDependent } from '../../../domain/test/builders';
 import { addDependent, fillDependentForm, saveForm } from '../../support/flows/clients';
 import { answerDialog, fillField, pressButton, pressText } from '../../support/interactions';
 import { renderClientDetail } from './support';
@@ -33,6 +33,18 @@ test('an adult cannot be saved without a CPF', async () => {
   await fillDependentForm({ birthDate: buildBirthDate(18), taxId: null });
 
   expect(await screen.findByText('A CPF is required from age 18.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+test("a dependent cannot be saved with the holder's CPF", async () => {
+  await renderClientDetail();
+  await pressButton('Add dependent');
+
+  await fillDependentForm({ taxId: buildClient().taxId });
+
+  expect(
+    await screen.findByText('This CPF belongs to someone else in this family.'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
