@@ -2,11 +2,11 @@ import { extractDigits, normalizePhone } from './format.js';
 
 const PUNCTUATED_NUMBER_PATTERN = /^[\d\s.()+/-]+$/;
 
-/** Lower-cases and removes accents. The result is also the sort key for names. */
+/** Lower-cases and removes accents and apostrophes. The result is also the sort key for names. */
 export function normalizeText(text) {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim();

@@ -32,6 +32,12 @@ describe('client search', () => {
     });
   }
 
+  for (const query of ['davila', 'd’avila', 'avila']) {
+    it(`matches D'Ávila with "${query}"`, () => {
+      assert.equal(matchesQuery(buildClient({ name: "Ana D'Ávila" }), query), true);
+    });
+  }
+
   for (const query of ['joao souza', '987.654']) {
     it(`does not match "${query}"`, () => {
       assert.equal(matchesQuery(client, query), false);
