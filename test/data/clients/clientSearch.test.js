@@ -35,7 +35,7 @@ test.each(['silva joao', 'JOÃO', '529.982.247-25', '+55 (11) 98888-7777', 'ipes
   },
 );
 
-test.each(['%', '_', "d'"])('"%s" is searched as text', async (searchText) => {
+test.each(['%', '_', "' OR 1=1"])('"%s" is searched as text', async (searchText) => {
   await addClient(store);
 
   expect(await listNames({ searchText })).toEqual([]);

@@ -62,7 +62,7 @@ test('the numbered PDF replaces the pending one', async () => {
 });
 
 test.each([
-  ["João D'Ávila", 'contract-joao-d-avila.pdf'],
+  ["João D'Ávila", 'contract-joao-davila.pdf'],
   ['Ana / Paula 100%', 'contract-ana-paula-100.pdf'],
   ['李明', 'contract.pdf'],
   ['a'.repeat(200), `contract-${'a'.repeat(60)}.pdf`],
