@@ -19,8 +19,11 @@ function buildCalendarDate(year, month, day) {
 }
 
 export function splitCalendarDate(calendarDate) {
-  const [year, month, day] = calendarDate.split('-').map(Number);
-  return { year, month, day };
+  return {
+    year: Number(calendarDate.slice(0, -6)),
+    month: Number(calendarDate.slice(-5, -3)),
+    day: Number(calendarDate.slice(-2)),
+  };
 }
 
 export function isCalendarDate(value) {

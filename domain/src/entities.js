@@ -105,10 +105,8 @@ function decodeField(field, value) {
 /** Returns the SQLite values of `record`, in the order of `listColumns`. */
 export function encodeRecord(entity, record) {
   const { fields, derivedColumns } = ENTITIES[entity];
-  return [
-    ...fields.map((field) => encodeField(field, record[field])),
-    ...Object.values(derivedColumns).map((deriveValue) => deriveValue(record)),
-  ];
+  const values = fields.map((field) => encodeField(field, record[field]));
+  return values.concat(Object.values(derivedColumns).map((deriveValue) => deriveValue(record)));
 }
 
 /** Returns the record stored in `row`, without derived or joined columns. */

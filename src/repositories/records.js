@@ -45,7 +45,7 @@ export async function upsertRecords({ database }, entity, records, updateConditi
   await database.runStatement(
     `WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
      INSERT INTO ${ENTITIES[entity].table} AS stored (${columns})
-     SELECT ${columns.map((_column, index) => `value ->> ${index}`)} FROM source WHERE true
+     SELECT ${columns.map((_column, index) => `value ->> '$[${index}]'`)} FROM source WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments} WHERE ${updateCondition}`,
     [JSON.stringify(records.map((record) => encodeRecord(entity, record)))],
   );

@@ -32,7 +32,8 @@ export function findRecord(database, entity, id) {
  * table goes through this function, inside the caller's transaction.
  */
 export function saveRecord(database, entity, record) {
-  const savedRecord = { ...record, version: (record.version ?? 0) + 1 };
+  // V8 is several times slower at adding a property to a spread copy.
+  const savedRecord = Object.assign({}, record, { version: (record.version ?? 0) + 1 });
   getStatement(database, UPSERT_SQL[entity]).run(encodeRecord(entity, savedRecord));
   appendChange(database, { entity, entityId: record.id, clientId: getClientId(entity, record) });
   return savedRecord;

@@ -75,7 +75,7 @@ function buildRows(sale, t) {
   const snapshot = JSON.parse(sale.snapshot);
   const signedDate = toOfficeDate(sale.signedAt);
   return snapshot.beneficiaries.map((beneficiary) => {
-    const source = { ...snapshot, sale, signedDate, beneficiary, t };
+    const source = { sale, signedDate, beneficiary, t, ...snapshot };
     return Object.values(CELL_FORMATTERS).map((formatCell) => formatCell(source));
   });
 }

@@ -6,6 +6,7 @@ const UUID_FIELDS = ['clientId', 'saleId', 'simulationId', 'previousSaleId', 'be
 
 /** Ids are compared as text, so another spelling of a UUID would name a second record. */
 function checkLowerCase(ids) {
+  if (!ids) return null;
   const hasUpperCase = [ids].flat().some((id) => typeof id === 'string' && id !== id.toLowerCase());
   return hasUpperCase ? 'must be a lower-case UUID' : null;
 }

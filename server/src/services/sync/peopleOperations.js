@@ -33,8 +33,8 @@ function createClient({ database, clock }, user, target) {
   const values = mergePayload(target, CLIENT_FIELDS);
   assertValidPerson(clock, validateClient, values);
   return saveRecord(database, 'client', {
-    ...values,
     id: target.operation.entityId,
+    ...values,
     ownerId: user.id,
     createdAt: getCreatedAt(clock, target),
     updatedAt: clock.getNow().toISOString(),
