@@ -15,8 +15,6 @@ export function openDatabase(databasePath, { fileMustExist = false } = {}) {
     database.pragma('foreign_keys = ON');
     // Otherwise a savepoint's journal spills to a temporary file after 64 KB.
     database.pragma('temp_store = MEMORY');
-    // A batch changes about 200 index pages, so the default would checkpoint after every fifth one.
-    database.pragma('wal_autocheckpoint = 4000');
     migrateDatabase(database);
     return database;
   } catch (cause) {
