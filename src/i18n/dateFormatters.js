@@ -18,7 +18,8 @@ export function createDateFormatters({ t, language }, today) {
     const text = format(toDate(value), t(`common.dateFormats.${formatName}`), {
       locale: LOCALES[language],
     });
-    return text[0].toUpperCase() + text.slice(1);
+    // Brazilian Portuguese writes only the first day of a month as an ordinal.
+    return (text[0].toUpperCase() + text.slice(1)).replace(/\b1 de /, '1º de ');
   }
 
   function formatTime(value) {
