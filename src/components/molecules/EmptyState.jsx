@@ -43,5 +43,5 @@ const createStyles = ({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.primaryContainer,
   },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  actions: { minWidth: 160, marginTop: spacing.md, gap: spacing.sm },
 });
