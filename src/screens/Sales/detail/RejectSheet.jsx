@@ -9,13 +9,34 @@ import { useDecideSale } from '@hooks/useSales';
 import { useToast } from '@hooks/useToast';
 import { useTranslation } from '@hooks/useTranslation';
 
+/** A portal renders one step late, so a value from outside it would drop keystrokes. */
+function ReasonField({ initialReason, error, onChange }) {
+  const { t } = useTranslation();
+  const [reason, setReason] = useState(initialReason);
+
+  function changeReason(text) {
+    setReason(text);
+    onChange(text);
+  }
+
+  return (
+    <TextField
+      label={t('sales.detail.rejectReason')}
+      hint={t('sales.review.reasonHint')}
+      error={error}
+      value={reason}
+      onChangeText={changeReason}
+      multiline
+      autoFocus
+    />
+  );
+}
+
 /** The parent holds `reason`, so that closing the sheet does not lose the text. */
 export function RejectSheet({ saleId, reason, onChangeReason, onClose }) {
   const { t, translateError, translateFieldError } = useTranslation();
   const { showSuccess } = useToast();
   const { runAction: decideSale, isRunning } = useDecideSale();
-  // A portal renders one step late, so the input is uncontrolled, or it would drop keystrokes.
-  const [initialReason] = useState(reason);
   const [errorMessage, setErrorMessage] = useState(null);
 
   function changeReason(text) {
@@ -37,15 +58,7 @@ export function RejectSheet({ saleId, reason, onChangeReason, onClose }) {
 
   return (
     <BottomSheet title={t('sales.review.rejectTitle')} onClose={onClose}>
-      <TextField
-        label={t('sales.detail.rejectReason')}
-        hint={t('sales.review.reasonHint')}
-        error={errorMessage}
-        defaultValue={initialReason}
-        onChangeText={changeReason}
-        multiline
-        autoFocus
-      />
+      <ReasonField initialReason={reason} error={errorMessage} onChange={changeReason} />
       <Button
         isDestructive
         label={t('sales.review.confirmReject')}
