@@ -5,7 +5,7 @@ import { CHROMIUM_OPTIONS } from './e2e/support/chromium.js';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.test.js',
-  outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'output/e2e',
+  outputDir: 'output/e2e',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,

@@ -25,7 +25,7 @@ const phoneHost = findPhoneHost();
 
 console.log(`
 Soleira
-  Preview       http://127.0.0.1:${METRO_PORT}/preview.html?apiUrl=${server.url}
+  Preview       http://127.0.0.1:${METRO_PORT}/preview.html
   Back office   ${server.url}/admin
   Phone         http://${phoneHost}:${METRO_PORT} in a development build
   Server mode   curl -X POST ${server.url}/dev/mode/MODE (${Object.keys(FAULT_MODES).join(', ')})
@@ -48,7 +48,8 @@ const metro = spawn(
     env: {
       ...process.env,
       EXPO_PUBLIC_API_URL: `http://${phoneHost}:${PORT}`,
-      EXPO_PUBLIC_FOLDER: 'dev/public',
+      EXPO_PUBLIC_PREVIEW_API_URL: server.url,
+      EXPO_PUBLIC_FOLDER: 'dev/live',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     },

@@ -23,7 +23,7 @@ import { previewSqlite } from './previewSqlite';
 
 /**
  * The `services` prop of <App> in a browser. Query parameters:
- * - `apiUrl`: the server's address
+ * - `apiUrl`: the server's address, by default the one that `npm run dev` started
  * - `location`, `notifications`: the permission, `undetermined` (default), `granted` or `denied`
  * - `biometrics`: every prompt's result, `success`, `failed` or `cancelled`; absent means no sensor
  */
@@ -34,7 +34,10 @@ export function createPreviewServices(searchParams) {
   const printer = createPreviewPrinter({ files });
 
   return {
-    config: { apiUrl: query.apiUrl ?? 'http://127.0.0.1:4000', appVersion: version },
+    config: {
+      apiUrl: query.apiUrl ?? process.env.EXPO_PUBLIC_PREVIEW_API_URL,
+      appVersion: version,
+    },
     clock,
     sqlite: previewSqlite,
     crypto,

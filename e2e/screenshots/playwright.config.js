@@ -5,7 +5,7 @@ import baseConfig from '../../playwright.config.mjs';
 export default defineConfig(baseConfig, {
   testDir: '.',
   testMatch: '*.screens.js',
-  outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? '../../output/e2e',
+  outputDir: '../../output/e2e',
   timeout: 300_000,
   projects: [
     { name: 'pt-BR', use: { locale: 'pt-BR' } },

@@ -9,8 +9,7 @@ import { startDevServer } from '../../dev/server/devServer.mjs';
 
 export { expect } from '@playwright/test';
 
-const PREVIEW_DIRECTORY =
-  process.env.PREVIEW_DIRECTORY ?? path.join(import.meta.dirname, '../../output/preview');
+const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../output/preview');
 
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 export const test = baseTest.extend({
