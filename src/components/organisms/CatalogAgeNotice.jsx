@@ -2,7 +2,7 @@ import { toLocalDate } from '@soleira/domain';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { Notice } from '@components/molecules/Notice';
-import { useCatalogSummary } from '@hooks/useCatalog';
+import { useCatalogSummary } from '@hooks/useCatalogSummary';
 import { useToday } from '@hooks/useToday';
 import { useTranslation } from '@hooks/useTranslation';
 

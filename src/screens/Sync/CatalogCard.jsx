@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@components/atoms/Button';
 import { Card } from '@components/atoms/Card';
 import { ListRow } from '@components/molecules/ListRow';
-import { useCatalogSummary } from '@hooks/useCatalog';
+import { useCatalogSummary } from '@hooks/useCatalogSummary';
 import { useDateFormatters } from '@hooks/useDateFormatters';
 import { useForceCatalogRefresh } from '@hooks/useSyncCenter';
 import { useToast } from '@hooks/useToast';
