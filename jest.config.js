@@ -1,5 +1,8 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
+// The tests' fixed instants would fall on other calendar dates in some time zones.
+process.env.TZ = 'America/Sao_Paulo';
+
 // Tests in these directories run in plain Node, without React Native.
 const DATA_DIRECTORIES = ['data', 'fault-injection', 'config'].map(
   (name) => `<rootDir>/test/${name}/`,
@@ -24,6 +27,8 @@ const phoneSettings = {
 
 module.exports = {
   testTimeout: 60_000,
+  // On two cores a single process would run every file, and grow past 2 GB.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...phoneSettings,
