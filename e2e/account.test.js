@@ -34,7 +34,8 @@ test('a rep without PIN and password gets back in by mail', async ({ page, serve
   await clickButton(page, 'Forgot your password?');
   await clickButton(page, 'Send link');
   await setPasswordFromMail(page, server);
-  await clickButton(page, 'Back to sign-in');
+  await page.reload();
+  await page.getByText('Your session has ended').waitFor();
 
   await submitCredentials(page, { ...DEV_ACCOUNTS.rep, password: NEW_PASSWORD });
 

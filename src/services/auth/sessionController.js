@@ -60,7 +60,11 @@ export function createSessionController(services) {
     },
     signOut: (confirmedLossCount) =>
       enqueueSessionTask(() => lifecycle.signOut(confirmedLossCount)),
-    requestPasswordReset: (request) => requestPasswordReset(services, request),
+    async requestPasswordReset(request) {
+      await requestPasswordReset(services, request);
+      // In a session, only "Forgot PIN" leads here. The reset ends the session and closes that screen.
+      await enqueueSessionTask(({ unlockGuard }) => unlockGuard.markPinForgotten());
+    },
 
     savePin: (pin) => enqueueSessionTask(({ unlockGuard }) => unlockGuard.savePin(pin)),
     finishPinSetup: () =>

@@ -136,7 +136,7 @@ export function createSessionLifecycle(services) {
         await storage.account.write(account);
         session = await openSession(services, account);
         await session.unlockGuard.resetFailures();
-        const needsPin = resetsPin || !session.unlockGuard.getState().hasPin;
+        const needsPin = resetsPin || session.unlockGuard.needsNewPin();
         publishState(needsPin ? 'pinSetup' : 'unlocked', session);
       });
     },

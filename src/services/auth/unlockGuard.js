@@ -3,7 +3,13 @@ import { createSessionStorage } from './sessionStorage';
 
 const MAX_FAILURE_COUNT = 5;
 const NO_FAILURES = { failureCount: 0, hasBiometricFailure: false };
-const INITIAL_RECORD = { salt: null, pinHash: null, isBiometricsEnabled: false, ...NO_FAILURES };
+const INITIAL_RECORD = {
+  salt: null,
+  pinHash: null,
+  isPinForgotten: false,
+  isBiometricsEnabled: false,
+  ...NO_FAILURES,
+};
 
 function summarizeRecord({ pinHash, isBiometricsEnabled, failureCount, hasBiometricFailure }) {
   return {
@@ -42,6 +48,8 @@ export async function loadUnlockGuard(services, userId) {
     getState: state.getState,
     subscribe: state.subscribe,
     isExhausted: () => record.failureCount >= MAX_FAILURE_COUNT,
+    needsNewPin: () => record.pinHash === null || record.isPinForgotten,
+    markPinForgotten: () => updateRecord({ isPinForgotten: true }),
     resetFailures: () => updateRecord(NO_FAILURES),
     verifyPin: async (pin) => recordAttempt((await hashPin(pin, record.salt)) === record.pinHash),
     recordBiometricAttempt: (isAccepted) =>
@@ -49,7 +57,7 @@ export async function loadUnlockGuard(services, userId) {
     setBiometricsEnabled: (isBiometricsEnabled) => updateRecord({ isBiometricsEnabled }),
     async savePin(pin) {
       const salt = crypto.createRandomHex(16);
-      await updateRecord({ salt, pinHash: await hashPin(pin, salt) });
+      await updateRecord({ salt, pinHash: await hashPin(pin, salt), isPinForgotten: false });
     },
   };
 }

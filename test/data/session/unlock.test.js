@@ -44,6 +44,39 @@ describe('PIN', () => {
   });
 });
 
+describe('a password reset from "Forgot PIN"', () => {
+  beforeEach(async () => {
+    await phone.restart();
+    const { email } = phone.server.users.rep;
+    await phone.controller.requestPasswordReset({ email, language: 'en' });
+  });
+
+  test('asks for a new PIN at the sign-in that follows the revoked session', async () => {
+    revokeAllSessions(phone.server);
+    await phone.syncNow();
+    await phone.restart();
+
+    await phone.signIn();
+
+    expect(phone.getState().status).toBe('pinSetup');
+  });
+
+  test('keeps the app locked until that sign-in', async () => {
+    await phone.restart();
+
+    expect(phone.getState().status).toBe('locked');
+  });
+
+  test('does not affect a sign-in after the new PIN is saved', async () => {
+    await phone.signIn();
+    await phone.controller.savePin(PIN);
+
+    await phone.signIn();
+
+    expect(phone.getState().status).toBe('unlocked');
+  });
+});
+
 describe('failure counter', () => {
   beforeEach(() => phone.restart());
 
