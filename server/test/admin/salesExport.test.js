@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { Writable } from 'node:stream';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { buildDependent, buildSale } from '../../../domain/test/builders.js';
+import { buildDependent, buildSale, buildSaleSnapshot } from '../../../domain/test/builders.js';
 import { createTranslator } from '../../src/i18n/index.js';
 import { writeSalesCsv } from '../../src/services/backOffice/salesExport.js';
 import { updateClient } from '../../src/services/clients.js';
@@ -83,6 +83,20 @@ test('keeps separators, quotes and line breaks inside their cell', async () => {
   const row = await exportHolderRow({ name });
 
   assert.equal(row.Beneficiary, name);
+});
+
+test("ignores a snapshot's extra properties", async () => {
+  const { browser, context, users } = await openBackOffice();
+  const client = insertClient(context, users.rep);
+  const snapshot = {
+    ...buildSaleSnapshot({ client }),
+    sale: { status: 'approved', contentHash: 'a'.repeat(64) },
+  };
+  insertSubmittedSale(context, users.rep, { client, snapshot });
+
+  const [row] = await exportRows(browser);
+
+  assert.equal(row.Status, 'Submitted');
 });
 
 test('exports the signed data after the client is edited', async () => {

@@ -75,7 +75,8 @@ function buildRows(sale, t) {
   const snapshot = JSON.parse(sale.snapshot);
   const signedDate = toOfficeDate(sale.signedAt);
   return snapshot.beneficiaries.map((beneficiary) => {
-    const source = { sale, signedDate, beneficiary, t, ...snapshot };
+    // `snapshot` comes from a phone, so its properties must not override the others.
+    const source = { ...snapshot, sale, signedDate, beneficiary, t };
     return Object.values(CELL_FORMATTERS).map((formatCell) => formatCell(source));
   });
 }
